@@ -1,0 +1,6 @@
+import sharp, { type Sharp } from 'sharp';
+import type { RgbaImage } from './renderer/renderDrawing';
+
+export function openImage({ width, height, pixels }: RgbaImage): Sharp {
+  return sharp(pixels, { raw: { width, height, channels: 4 } });
+}
