@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Records an anonymous report of `error` before it returns. Never throws. */
+  reportError(error: unknown): void;
+}
