@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '../src/profiles/profileName';
 import type { Repository, Result } from '../src/storage/repository';
 import { DEFAULT_STORED_DATA, type StoredData } from '../src/storage/storedData';
 import * as updates from '../src/storage/storedDataUpdates';
@@ -59,7 +60,7 @@ function satisfiesConstraints(data: StoredData): boolean {
   const { settings, profiles, gameProgress, memoryRecords } = data;
   const profileIds = new Set(profiles.map(({ id }) => id));
   return (
-    profiles.every(({ name }) => name !== '' && [...name].length <= 20) &&
+    profiles.every(({ name }) => name !== '' && [...name].length <= MAX_NAME_LENGTH) &&
     [...gameProgress, ...memoryRecords].every(({ profileId }) => profileIds.has(profileId)) &&
     (settings.lastProfileId === null || profileIds.has(settings.lastProfileId)) &&
     [settings.ambientVolume, settings.musicVolume].every((volume) => volume >= 0 && volume <= 1)

@@ -1,6 +1,6 @@
 export const MIN_VISIT_DURATION_MS = 5000;
 /** The most play time that is lost if the process is killed. */
-export const SAVE_INTERVAL_MS = 10_000;
+const SAVE_INTERVAL_MS = 10_000;
 
 export interface VisitIncrement {
   visitCount: number;
