@@ -4,11 +4,24 @@ const ORGAN_GRINDER_SCALE = 1.45;
 const MAP_STOP_SCALE = 0.64;
 const COMPRESSION = { quality: 78, alphaQuality: 70 };
 const BEAR_PARTS = ['upperArm', 'forearm', 'legs', 'torso', 'head'];
-const ORGAN_PARTS = ['outerPipes', 'middlePipes', 'innerPipes', 'centrePipe', 'cabinet', 'flywheel'];
+const ORGAN_PARTS = [
+  'outerPipes',
+  'middlePipes',
+  'innerPipes',
+  'centrePipe',
+  'cabinet',
+  'flywheel',
+];
 
 /** The parts share one drawing, whose coordinates `src/games/tempo/artGeometry.ts` repeats. */
 function defineOrganGrinderPart(part: string, pose?: string): SpriteDefinition {
-  return { drawing: 'organGrinder.svg', scale: ORGAN_GRINDER_SCALE, parts: [part], pose, ...COMPRESSION };
+  return {
+    drawing: 'organGrinder.svg',
+    scale: ORGAN_GRINDER_SCALE,
+    parts: [part],
+    pose,
+    ...COMPRESSION,
+  };
 }
 
 export const sprites: SpriteDefinitions = {
