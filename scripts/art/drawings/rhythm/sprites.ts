@@ -1,0 +1,59 @@
+import type { SpriteDefinitions } from '../../spriteDefinition';
+
+const NAVY = '#5a7cb0';
+const NAVY_CONTOUR = '#2e4068';
+const VERMILION_COLOUR_MAP = { [NAVY]: '#dc5848', [NAVY_CONTOUR]: '#70322a' };
+const TEAL_COLOUR_MAP = { [NAVY]: '#3c9488', [NAVY_CONTOUR]: '#285850' };
+
+/** Returns one hare's parts, named `<noteValue>Sit`, `<noteValue>Head` and so on. */
+function defineHareSprites(noteValue: string, scale: number): SpriteDefinitions {
+  const hare = { drawing: `hare-${noteValue}.svg`, scale };
+  return {
+    [`${noteValue}Sit`]: { ...hare, parts: ['body'] },
+    [`${noteValue}Crouch`]: { ...hare, parts: ['body'], pose: 'crouch' },
+    [`${noteValue}Stretch`]: { ...hare, parts: ['body'], pose: 'stretch' },
+    [`${noteValue}Land`]: { ...hare, parts: ['body'], pose: 'land' },
+    [`${noteValue}Ears`]: { ...hare, parts: ['ears'] },
+    [`${noteValue}Head`]: { ...hare, parts: ['head'] },
+    [`${noteValue}Eyelids`]: { ...hare, parts: ['eyelids'], pose: 'blink' },
+  };
+}
+
+/** Returns one lane's props; `colourMap` replaces the navy of the drawings. */
+function defineLaneSprites(
+  noteValue: string,
+  vergeDrawing: string,
+  colourMap: Record<string, string> = {},
+): SpriteDefinitions {
+  return {
+    [`${noteValue}Verge`]: { drawing: vergeDrawing, scale: 1.5, quality: 70, alphaQuality: 50 },
+    [`${noteValue}Footprint`]: { drawing: 'footprint.svg', scale: 1.2, colourMap },
+    [`${noteValue}Rosette`]: { drawing: 'rosette.svg', scale: 1.5, colourMap },
+    [`${noteValue}Note`]: { drawing: 'note-values.svg', scale: 1.6, pose: noteValue },
+  };
+}
+
+export const sprites: SpriteDefinitions = {
+  mapStop: { drawing: 'map-stop.svg', scale: 0.75 },
+  mapStopBlink: { drawing: 'map-stop.svg', scale: 0.75, pose: 'blink', parts: ['eyelids'] },
+  badge: { drawing: 'hare-quarter.svg', scale: 0.6, viewBox: [206, -22, 400, 400] },
+  ...defineHareSprites('half', 1),
+  ...defineHareSprites('quarter', 0.8),
+  ...defineHareSprites('eighth', 0.66),
+  ...defineLaneSprites('half', 'verge-cornflowers.svg'),
+  ...defineLaneSprites('quarter', 'verge-poppies.svg', VERMILION_COLOUR_MAP),
+  ...defineLaneSprites('eighth', 'verge-daisies.svg', TEAL_COLOUR_MAP),
+  sky: { drawing: 'sky.svg', scale: 1.1, quality: 72 },
+  meadow: { drawing: 'meadow.svg', scale: 0.9, quality: 66 },
+  track: { drawing: 'track.svg', scale: 1 },
+  canopy: { drawing: 'canopy.svg', scale: 1.4, quality: 70, alphaQuality: 50 },
+  foregroundFlowers: { drawing: 'foreground-flowers.svg', scale: 1.5, alphaQuality: 50 },
+  startLine: { drawing: 'lines.svg', scale: 1.6, pose: 'start' },
+  finishLine: { drawing: 'lines.svg', scale: 1.6, pose: 'finish' },
+  flagStand: { drawing: 'start-flag.svg', scale: 1.3, parts: ['stand'] },
+  flagCloth: { drawing: 'start-flag.svg', scale: 1.3, parts: ['cloth'] },
+  drum: { drawing: 'start-flag.svg', scale: 1.3, parts: ['drum'] },
+  sign: { drawing: 'sign.svg', scale: 1.5 },
+  muteBadge: { drawing: 'mute-badge.svg', scale: 1.3 },
+  haystack: { drawing: 'haystack.svg', scale: 1.4 },
+};
