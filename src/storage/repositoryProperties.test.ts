@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createInMemoryRepository } from '../../test/createInMemoryRepository';
 import { createProfile } from '../../test/createProfile';
 import { openSqlJsDatabase } from '../../test/openSqlJsDatabase';
