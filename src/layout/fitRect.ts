@@ -1,0 +1,28 @@
+import type { Point, Rect } from './geometry';
+
+/** Alignment inside an area, from 0 (left or top) to 1 (right or bottom). */
+const CENTRE_ANCHOR: Point = { x: 0.5, y: 0.5 };
+
+function alignRect(area: Rect, width: number, aspectRatio: number, anchor: Point): Rect {
+  const height = width / aspectRatio;
+  return {
+    x: area.x + (area.width - width) * anchor.x,
+    y: area.y + (area.height - height) * anchor.y,
+    width,
+    height,
+  };
+}
+
+/** Returns the largest rectangle of `aspectRatio` inside `area`. */
+export function fitRectInside(
+  area: Rect,
+  aspectRatio: number,
+  anchor: Point = CENTRE_ANCHOR,
+): Rect {
+  return alignRect(area, Math.min(area.width, area.height * aspectRatio), aspectRatio, anchor);
+}
+
+/** Returns the smallest rectangle of `aspectRatio` that covers `area`. */
+export function fitRectOver(area: Rect, aspectRatio: number, anchor: Point = CENTRE_ANCHOR): Rect {
+  return alignRect(area, Math.max(area.width, area.height * aspectRatio), aspectRatio, anchor);
+}
