@@ -1,0 +1,43 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const PAGE_COLOUR = '#f6efdf';
+
+const config: ExpoConfig = {
+  name: 'Volette',
+  slug: 'volette',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'light',
+  backgroundColor: PAGE_COLOUR,
+  ios: { bundleIdentifier: 'fr.volette.app', supportsTablet: true },
+  android: {
+    package: 'fr.volette.app',
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
+  },
+  plugins: [
+    [
+      'expo-audio',
+      {
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false,
+        enableBackgroundRecording: false,
+      },
+    ],
+    'expo-asset',
+    'expo-font',
+    'expo-sqlite',
+    ['expo-splash-screen', { backgroundColor: PAGE_COLOUR }],
+  ],
+};
+
+export default config;

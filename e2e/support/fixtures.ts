@@ -1,0 +1,48 @@
+import { test as baseTest, expect, type CDPSession } from '@playwright/test';
+import { AppDriver } from './AppDriver';
+import { AudioObserver } from './AudioObserver';
+import { installAudioProbe } from './installAudioProbe';
+import { TouchScreen } from './TouchScreen';
+
+interface Fixtures {
+  /** Seeds the page's `Math.random`. */
+  randomSeed: number;
+  session: CDPSession;
+  touch: TouchScreen;
+  audio: AudioObserver;
+  app: AppDriver;
+}
+
+function seedRandom(seed: number): void {
+  let state = seed;
+  // The Park–Miller generator. Its first values follow the seed, so they are discarded.
+  Math.random = () => {
+    state = (state * 48_271) % 2_147_483_647;
+    return state / 2_147_483_647;
+  };
+  Math.random();
+  Math.random();
+}
+
+/** Every test fails on an uncaught error, and on a request to another origin. */
+export const test = baseTest.extend<Fixtures>({
+  randomSeed: [1, { option: true }],
+  page: async ({ page, baseURL, randomSeed }, runTest) => {
+    const failures: string[] = [];
+    page.on('pageerror', (error) => failures.push(`Uncaught error: ${error.stack}`));
+    page.context().on('request', (request) => {
+      const url = request.url();
+      if (new URL(url).origin !== baseURL) failures.push(`Request to another origin: ${url}`);
+    });
+    await page.addInitScript(installAudioProbe);
+    await page.addInitScript(seedRandom, randomSeed);
+    await runTest(page);
+    expect(failures).toEqual([]);
+  },
+  session: async ({ page }, runTest) => runTest(await page.context().newCDPSession(page)),
+  touch: async ({ session }, runTest) => runTest(new TouchScreen(session)),
+  audio: async ({ page }, runTest) => runTest(new AudioObserver(page)),
+  app: async ({ page, session, touch }, runTest) => runTest(new AppDriver(page, session, touch)),
+});
+
+export { expect };

@@ -1,0 +1,26 @@
+import type { Page } from '@playwright/test';
+import { WINDOW_SIZES } from '../../test/windowSizes';
+import type { AppDriver } from './AppDriver';
+import type { AudioObserver } from './AudioObserver';
+import { test } from './fixtures';
+import type { TouchScreen } from './TouchScreen';
+
+interface ScenarioContext {
+  page: Page;
+  app: AppDriver;
+  touch: TouchScreen;
+  audio: AudioObserver;
+}
+
+/** Declares one test per window size, titled `<title> <width>x<height>`. */
+export function testAtEveryWindowSize(
+  title: string,
+  runScenario: (context: ScenarioContext) => Promise<void>,
+): void {
+  for (const windowSize of WINDOW_SIZES) {
+    test(`${title} ${windowSize.name}`, async ({ page, app, touch, audio }) => {
+      await app.setWindowSize(windowSize);
+      await runScenario({ page, app, touch, audio });
+    });
+  }
+}

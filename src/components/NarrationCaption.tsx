@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSpokenLine } from '../guidance/GuidanceContext';
+import { getRectStyle, type Rect } from '../layout/geometry';
+import { getRaisedStyle } from '../ui/getRaisedStyle';
+import { Text } from '../ui/Text';
+import { COLOURS, RADII, SPACING, TEXT_STYLES } from '../ui/tokens';
+import { useSceneFrame } from './useSceneFrame';
+
+/** Larger text would leave `bounds` and cover a target. */
+const MAX_FONT_SIZE_MULTIPLIER = 1.15;
+
+export function NarrationCaption({ bounds }: { bounds: Rect }): ReactNode {
+  const { t } = useTranslation();
+  const { controlScale } = useSceneFrame();
+  const line = useSpokenLine();
+  if (!line) return null;
+
+  const { fontSize, lineHeight } = TEXT_STYLES.caption;
+  return (
+    <View style={[styles.area, getRectStyle(bounds)]}>
+      <View testID="narration-caption" style={styles.paper}>
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+          style={[
+            styles.text,
+            { fontSize: fontSize * controlScale, lineHeight: lineHeight * controlScale },
+          ]}
+        >
+          {t(`narration.${line}`)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  paper: {
+    ...getRaisedStyle(COLOURS.paper, COLOURS.edge),
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs + 1,
+    borderRadius: RADII.control,
+  },
+  text: { textAlign: 'center' },
+});

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { FADE_TIMING } from '../animation/fadeTiming';
+import { sharedSprites } from '../assets/images/shared';
+import type { SpriteAsset } from '../assets/spriteAsset';
+import { Sprite } from '../components/Sprite';
+import { fitRectInside } from '../layout/fitRect';
+import { getRectStyle } from '../layout/geometry';
+import { getRaisedStyle } from '../ui/getRaisedStyle';
+import { COLOURS, RADII } from '../ui/tokens';
+import type { ExerciseDefinition, RevealedOptionProps } from './exerciseDefinition';
+
+const SOUNDING_SCALE = 1.08;
+const BOTTOM_ANCHOR = { x: 0.5, y: 1 };
+
+interface ExerciseOptionProps extends RevealedOptionProps {
+  definition: ExerciseDefinition;
+  isRevealed: boolean;
+  isAnswer: boolean;
+  cue: SpriteAsset;
+}
+
+/** One of the two choices. While it is hidden, nothing on screen depends on its sound. */
+export function ExerciseOption({
+  definition: { cover, RevealedOption },
+  isRevealed,
+  isAnswer,
+  cue,
+  ...revealedProps
+}: ExerciseOptionProps): ReactNode {
+  const { size, isSounding } = revealedProps;
+  const square = { x: 0, y: 0, width: size, height: size };
+  const noteArea = { x: size * 0.7, y: -size * 0.06, width: size * 0.26, height: size * 0.26 };
+  const badgeBounds = { x: 0, y: -size * 0.06, width: size * 0.28, height: size * 0.28 };
+  const cueArea = { x: size * 0.035, y: size * 0.035, width: size * 0.21, height: size * 0.21 };
+
+  const soundingStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: withTiming(isSounding ? SOUNDING_SCALE : 1, FADE_TIMING) }],
+  }));
+  const noteStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isSounding ? 1 : 0, FADE_TIMING),
+  }));
+  const coverStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isRevealed ? 0 : 1, FADE_TIMING),
+  }));
+
+  return (
+    <Animated.View style={[styles.option, soundingStyle]}>
+      {/* Hidden without a fade, which would show the next question's answer. */}
+      <View style={[styles.layer, { opacity: isRevealed ? 1 : 0 }]}>
+        <RevealedOption {...revealedProps} isSounding={isSounding && isRevealed} />
+        {isAnswer && (
+          <View style={[styles.answerBadge, getRectStyle(badgeBounds)]}>
+            <Sprite asset={cue} bounds={fitRectInside(cueArea, cue.aspectRatio)} />
+          </View>
+        )}
+      </View>
+      <Animated.View style={[styles.layer, coverStyle]}>
+        <Sprite asset={cover} bounds={fitRectInside(square, cover.aspectRatio, BOTTOM_ANCHOR)} />
+      </Animated.View>
+      <Animated.View style={[styles.layer, noteStyle]}>
+        <Sprite
+          asset={sharedSprites.musicNote}
+          bounds={fitRectInside(noteArea, sharedSprites.musicNote.aspectRatio)}
+        />
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { ...StyleSheet.absoluteFill, transformOrigin: 'bottom', pointerEvents: 'none' },
+  layer: { ...StyleSheet.absoluteFill },
+  answerBadge: { ...getRaisedStyle(COLOURS.accent, COLOURS.accentEdge), borderRadius: RADII.pill },
+});
