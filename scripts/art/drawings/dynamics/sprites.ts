@@ -1,0 +1,55 @@
+import { NOTE_COLOURS } from '../../../../src/music/noteColours';
+import { NOTES, type Note } from '../../../../src/music/notes';
+import type { SpriteDefinition, SpriteDefinitions } from '../../spriteDefinition';
+
+function defineToadPart(part: string, pose?: string): SpriteDefinition {
+  return { drawing: 'toad.svg', scale: 1.6, parts: [part], pose };
+}
+
+function defineSingingToad(pose: string): SpriteDefinition {
+  return { drawing: 'singingToad.svg', scale: 0.85, pose, quality: 78 };
+}
+
+/** Bubbles and bursts are drawn in the colours of C4. */
+function getColourMap(note: Note): Record<string, string> {
+  const { pigment, ink } = NOTE_COLOURS[note];
+  return { [NOTE_COLOURS.C4.pigment]: pigment, [NOTE_COLOURS.C4.ink]: ink };
+}
+
+function defineNoteSprites(note: Note): [string, SpriteDefinition][] {
+  const colourMap = getColourMap(note);
+  return [
+    [`bubble${note}`, { drawing: 'bubble.svg', scale: 1.8, colourMap }],
+    [
+      `burst${note}`,
+      { drawing: 'burst.svg', scale: 1.6, colourMap, quality: 60, alphaQuality: 50 },
+    ],
+  ];
+}
+
+export const sprites: SpriteDefinitions = {
+  mapStop: { drawing: 'mapStop.svg', scale: 0.95 },
+  mapStopBlink: { drawing: 'mapStop.svg', scale: 0.95, parts: ['eyelids'], pose: 'blink' },
+  badge: { drawing: 'toad.svg', scale: 240 / 340, viewBox: [166, -8, 340, 340] },
+
+  pond: { drawing: 'pond.svg', scale: 1.1, quality: 78 },
+  willow: { drawing: 'willow.svg', scale: 1.3, quality: 72, alphaQuality: 60 },
+  reeds: { drawing: 'reeds.svg', scale: 1.6, quality: 76, alphaQuality: 60 },
+  lilyPads: { drawing: 'lilyPads.svg', scale: 1.6, alphaQuality: 60 },
+  ripples: { drawing: 'ripples.svg', scale: 1, alphaQuality: 60 },
+  dragonfly: { drawing: 'dragonfly.svg', scale: 1.6 },
+
+  stone: defineToadPart('stone'),
+  toad: defineToadPart('base'),
+  eyelids: defineToadPart('eyelids', 'blink'),
+  smile: defineToadPart('smile'),
+  lips: defineToadPart('lips', 'blow'),
+  nearCheek: defineToadPart('nearCheek', 'blow'),
+  farCheek: defineToadPart('farCheek', 'blow'),
+  ...Object.fromEntries(NOTES.flatMap(defineNoteSprites)),
+
+  pianoToad: defineSingingToad('piano'),
+  mezzoForteToad: defineSingingToad('mezzoForte'),
+  forteToad: defineSingingToad('forte'),
+  lilyLeaves: { drawing: 'lilyLeaves.svg', scale: 0.9, quality: 78 },
+};
