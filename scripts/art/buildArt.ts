@@ -13,7 +13,7 @@ import {
 } from './spriteIndex';
 import { type GeometryByImageName, writeSprite } from './writeSprite';
 
-const IMAGES_DIRECTORY = path.join(__dirname, '../../src/assets/images');
+const IMAGES_DIRECTORY = path.join(import.meta.dirname, '../../src/assets/images');
 
 function readGeometry(outputDirectory: string): GeometryByImageName {
   const filePath = path.join(outputDirectory, GEOMETRY_FILE_NAME);

@@ -1,5 +1,5 @@
 import type { Rect } from '../../src/layout/geometry';
-import type { RgbaImage } from './renderer/renderDrawing';
+import type { RgbaImage } from './renderer/surface';
 
 const CHANNEL_COUNT = 4;
 const ALPHA_OFFSET = 3;

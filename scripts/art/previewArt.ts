@@ -2,7 +2,7 @@
 // A subject is "<group>/<file>.svg[:pose]" or "<group>/<sprite>[+<sprite>...]".
 import { parseArgs } from 'node:util';
 import sharp, { type OverlayOptions } from 'sharp';
-import type { RgbaImage } from './renderer/renderDrawing';
+import type { RgbaImage } from './renderer/surface';
 import { getSpriteDefinition, loadGroup, renderSprite } from './spriteGroups';
 
 const PAGE_COLOUR = '#fbf6ea';

@@ -2,10 +2,11 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseDrawing } from './renderer/parseDrawing';
-import { type RgbaImage, renderDrawing } from './renderer/renderDrawing';
+import { renderDrawing } from './renderer/renderDrawing';
+import type { RgbaImage } from './renderer/surface';
 import type { SpriteDefinition, SpriteDefinitions } from './spriteDefinition';
 
-const DRAWINGS_DIRECTORY = path.join(__dirname, 'drawings');
+const DRAWINGS_DIRECTORY = path.join(import.meta.dirname, 'drawings');
 const SPRITE_NAME_PATTERN = /^[a-z][a-zA-Z0-9]*$/;
 
 export interface SpriteGroup {
