@@ -1,4 +1,5 @@
 import { test as baseTest, expect, type CDPSession } from '@playwright/test';
+import { createSeededRandom } from '../../test/createSeededRandom';
 import { AppDriver } from './AppDriver';
 import { AudioObserver } from './AudioObserver';
 import { installAudioProbe } from './installAudioProbe';
@@ -13,17 +14,6 @@ interface Fixtures {
   app: AppDriver;
 }
 
-function seedRandom(seed: number): void {
-  let state = seed;
-  // The Park–Miller generator. Its first values follow the seed, so they are discarded.
-  Math.random = () => {
-    state = (state * 48_271) % 2_147_483_647;
-    return state / 2_147_483_647;
-  };
-  Math.random();
-  Math.random();
-}
-
 /** Every test fails on an uncaught error, and on a request to another origin. */
 export const test = baseTest.extend<Fixtures>({
   randomSeed: [1, { option: true }],
@@ -35,7 +25,7 @@ export const test = baseTest.extend<Fixtures>({
       if (new URL(url).origin !== baseURL) failures.push(`Request to another origin: ${url}`);
     });
     await page.addInitScript(installAudioProbe);
-    await page.addInitScript(seedRandom, randomSeed);
+    await page.addInitScript(`Math.random = (${createSeededRandom})(${randomSeed})`);
     await runTest(page);
     expect(failures).toEqual([]);
   },

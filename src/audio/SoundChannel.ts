@@ -119,7 +119,8 @@ export class SoundChannel {
     const { voice } = this;
     if (!voice || !this.shouldPlay) {
       // After an interruption, both platforms resume players that were stopped during it.
-      if (status.playing) this.player.pause();
+      if (status.playing && voice) this.player.pause();
+      if (status.playing && !voice) this.resetPlayer();
       return;
     }
     this.isPlaying = status.playing;
