@@ -54,6 +54,7 @@ export const sprites: SpriteDefinitions = {
   needle: { drawing: 'speedDial.svg', scale: 1.4, parts: ['needle'], ...COMPRESSION },
   snail: { drawing: 'snail.svg', scale: 1.7, ...COMPRESSION },
   swallow: { drawing: 'swallow.svg', scale: 1.7, ...COMPRESSION },
+  glow: { drawing: 'glow.svg', scale: 1, ...COMPRESSION },
   musicBox: { drawing: 'musicBox.svg', scale: 1.5, ...COMPRESSION },
 
   mapStop: {

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { tempoSprites } from '../../assets/images/tempo';
+import { Sprite } from '../../components/Sprite';
+import { DRAWN_ANGLES, ORGAN_GRINDER } from './artGeometry';
+import { RotatingPart } from './RotatingPart';
+import type { OrganMotion } from './useOrganMotion';
+
+const PIPE_GROUPS = ['outerPipes', 'middlePipes', 'innerPipes', 'centrePipe'] as const;
+/** In drawing units. */
+const PIPE_TRAVEL = 20;
+
+interface BarrelOrganProps {
+  motion: OrganMotion;
+  /** Points per drawing unit. */
+  scale: number;
+}
+
+/** Fills the organ grinder's bounds. */
+export function BarrelOrgan({
+  motion: { crankAngle, songTime },
+  scale,
+}: BarrelOrganProps): ReactNode {
+  const flywheelAngle = useDerivedValue(() => crankAngle.get() - DRAWN_ANGLES.crank);
+  return (
+    <>
+      <Sprite asset={tempoSprites.groundShadow} />
+      {PIPE_GROUPS.map((name, groupIndex) => (
+        <PipeGroup key={name} groupIndex={groupIndex} songTime={songTime} scale={scale} />
+      ))}
+      <Sprite asset={tempoSprites.cabinet} />
+      <RotatingPart drawing={ORGAN_GRINDER} pivot={ORGAN_GRINDER.crankAxis} angle={flywheelAngle}>
+        <Sprite asset={tempoSprites.flywheel} />
+      </RotatingPart>
+    </>
+  );
+}
+
+interface PipeGroupProps {
+  groupIndex: number;
+  songTime: SharedValue<number>;
+  scale: number;
+}
+
+/** The groups rise in turn, once per second of song, so a wave crosses the pipes. */
+function PipeGroup({ groupIndex, songTime, scale }: PipeGroupProps): ReactNode {
+  const phaseOffset = groupIndex / PIPE_GROUPS.length;
+  const waveStyle = useAnimatedStyle(() => {
+    const wave = Math.sin(2 * Math.PI * (songTime.get() - phaseOffset));
+    return { transform: [{ translateY: -wave * PIPE_TRAVEL * scale }] };
+  });
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, waveStyle]}>
+      <Sprite asset={tempoSprites[PIPE_GROUPS[groupIndex]]} />
+    </Animated.View>
+  );
+}

@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+import {
+  useFrameCallback,
+  useReducedMotion,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { DRAWN_ANGLES } from './artGeometry';
+import { NOMINAL_ANGULAR_SPEED } from './tempoRules';
+
+/** The values that animate the scene on the UI thread. Referentially stable. */
+export interface OrganMotion {
+  crankAngle: SharedValue<number>;
+  /** The song's playback rate, or 0 while it is paused. */
+  rate: SharedValue<number>;
+  /** Seconds of song played, which drive the decoration. It stays at 0 with reduced motion. */
+  songTime: SharedValue<number>;
+  /** True while the crank turns without a finger. */
+  isAutomatic: SharedValue<boolean>;
+}
+
+export function useOrganMotion(): OrganMotion {
+  const crankAngle = useSharedValue(DRAWN_ANGLES.crank);
+  const rate = useSharedValue(0);
+  const songTime = useSharedValue(0);
+  const isAutomatic = useSharedValue(false);
+  const isReducedMotion = useReducedMotion();
+
+  useFrameCallback(({ timeSincePreviousFrame }) => {
+    const songSeconds = (rate.get() * (timeSincePreviousFrame ?? 0)) / 1000;
+    if (songSeconds === 0) return;
+    if (!isReducedMotion) songTime.set(songTime.get() + songSeconds);
+    if (isAutomatic.get()) crankAngle.set(crankAngle.get() + songSeconds * NOMINAL_ANGULAR_SPEED);
+  });
+
+  return useMemo(
+    () => ({ crankAngle, rate, songTime, isAutomatic }),
+    [crankAngle, rate, songTime, isAutomatic],
+  );
+}
