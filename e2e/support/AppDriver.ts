@@ -29,6 +29,11 @@ export class AppDriver {
     await this.page.waitForTimeout(SCREEN_SETTLE_MS);
   }
 
+  async getScreenName(): Promise<string | undefined> {
+    const testId = await this.page.getByTestId(/^screen-/).last().getAttribute('data-testid');
+    return testId?.replace('screen-', '');
+  }
+
   async tap(testId: string): Promise<void> {
     const element = this.page.getByTestId(testId).last();
     await element.evaluate((node) => {

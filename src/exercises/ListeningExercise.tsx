@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CompanionBird } from '../components/Bird/CompanionBird';
 import { TouchSurface } from '../components/TouchSurface';
 import { TouchTarget } from '../components/TouchTarget';
 import { useSceneFrame } from '../components/useSceneFrame';
@@ -70,6 +71,7 @@ export function ListeningExercise({ definition, onEnd }: ListeningExerciseProps)
     <>
       <TouchSurface onPointerDown={handlePointerDown}>
         <CueCard bounds={layout.cueCard} question={question} questionIndex={state.questionIndex} />
+        <CompanionBird bounds={layout.companion} />
         {options.map(({ index, bounds }) => {
           const pole = getOptionPole(state, index, question.answer);
           return (
