@@ -1,12 +1,29 @@
-import { View } from 'react-native';
+import { harmonySprites } from '../../assets/images/harmony';
+import { NOTES } from '../../music/notes';
 import type { GameDefinition } from '../gameDefinition';
+import { HarmonyBackdrop } from './HarmonyBackdrop';
+import { HARMONY_CONTRASTS } from './harmonyContrasts';
+import { computeHarmonyLayout } from './harmonyLayout';
+import { HarmonyPlayArea } from './HarmonyPlayArea';
+import { getHootKey } from './harmonyRules';
+import { RevealedOwls } from './RevealedOwls';
+
+const HOOT_KEYS = NOTES.map(getHootKey);
 
 export const harmonyGame: GameDefinition = {
   id: 'harmony',
   animal: 'owl',
   introLine: 'narr_owl_intro',
   instructionLine: 'narr_owl_instruction',
-  soundKeys: [],
-  Backdrop: View,
-  PlayArea: View,
+  soundKeys: HOOT_KEYS,
+  Backdrop: HarmonyBackdrop,
+  PlayArea: HarmonyPlayArea,
+  getCaptionArea: (frame) => computeHarmonyLayout(frame).captionArea,
+  exercise: {
+    ...HARMONY_CONTRASTS,
+    soundKeys: HOOT_KEYS,
+    questions: [{ line: 'narr_question_together', answer: 'more', cue: harmonySprites.trio }],
+    cover: harmonySprites.bush,
+    RevealedOption: RevealedOwls,
+  },
 };

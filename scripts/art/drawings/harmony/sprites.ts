@@ -30,11 +30,11 @@ function defineOwlSprites([name, scale]: [string, number]): [string, SpriteDefin
 export const sprites: SpriteDefinitions = {
   ...Object.fromEntries(Object.entries(OWL_SCALES).flatMap(defineOwlSprites)),
 
-  sky: { drawing: 'sky.svg', scale: 1, quality: 70 },
+  sky: { drawing: 'sky.svg', scale: 0.9, quality: 70 },
   meadow: { ...SCENERY_QUALITY, drawing: 'meadow.svg', scale: 1 },
-  trunk: { ...SCENERY_QUALITY, drawing: 'trunk.svg', scale: 0.9 },
+  trunk: { ...SCENERY_QUALITY, drawing: 'trunk.svg', scale: 0.95 },
   canopy: { ...SCENERY_QUALITY, drawing: 'canopy.svg', scale: 0.9 },
-  levelBranch: { ...SCENERY_QUALITY, drawing: 'levelBranch.svg', scale: 0.85 },
+  levelBranch: { ...SCENERY_QUALITY, drawing: 'levelBranch.svg', scale: 0.9 },
   climbingBranch: { ...SCENERY_QUALITY, drawing: 'climbingBranch.svg', scale: 0.82 },
   moon: { drawing: 'moon.svg', scale: 1.4, parts: ['base'] },
   moonHalo: { drawing: 'moon.svg', scale: 0.4, parts: ['halo'], alphaQuality: 100 },
@@ -44,9 +44,9 @@ export const sprites: SpriteDefinitions = {
   glow: { drawing: 'glow.svg', scale: 0.8, alphaQuality: 100 },
 
   bush: { ...SCENERY_QUALITY, drawing: 'bush.svg', scale: 1 },
-  solo: { ...OWL_QUALITY, drawing: 'solo.svg', scale: 0.9 },
-  duet: { ...OWL_QUALITY, drawing: 'duet.svg', scale: 0.9 },
-  trio: { ...OWL_QUALITY, drawing: 'trio.svg', scale: 0.9 },
+  solo: { ...OWL_QUALITY, drawing: 'solo.svg', scale: 0.85 },
+  duet: { ...OWL_QUALITY, drawing: 'duet.svg', scale: 0.85 },
+  trio: { ...OWL_QUALITY, drawing: 'trio.svg', scale: 0.85 },
 
   mapStop: { ...OWL_QUALITY, drawing: 'mapStop.svg', scale: 0.8 },
   mapStopBlink: { drawing: 'mapStop.svg', scale: 0.8, parts: ['eyelids'], pose: 'blinking' },

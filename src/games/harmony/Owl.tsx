@@ -1,0 +1,99 @@
+import { memo, useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+import { useBlink, useOscillation } from '../../animation/idleAnimations';
+import type { VoiceId } from '../../audio/audioEngine';
+import { PoseLayer } from '../../components/PoseLayer';
+import { Sprite } from '../../components/Sprite';
+import { getRectStyle, type Rect } from '../../layout/geometry';
+import { NOTES, type Note } from '../../music/notes';
+import { OWL_DRAWING } from './harmonyLayout';
+import { getOwlSprites } from './owlSprites';
+
+// The pose shows who sings, so reduced motion keeps it and drops only the stretch.
+const OPEN_TIMING = { duration: 90, reduceMotion: ReduceMotion.Never };
+const CLOSE_TIMING = { duration: 160, reduceMotion: ReduceMotion.Never };
+const STRETCH_TIMING = { duration: 110 };
+const RELAX_TIMING = { duration: 520 };
+
+const BREATH_AMPLITUDE = 0.02;
+const STRETCH_AMPLITUDE = 0.1;
+const FOLDED_WING_ANGLE_DEGREES = -75;
+const FLAP_ANGLE_DEGREES = 16;
+/** The folded wings give way to the open ones at this fraction of the opening. */
+const POSE_SWITCH_THRESHOLD = 0.1;
+
+interface OwlProps {
+  note: Note;
+  bounds: Rect;
+  /** Set while the owl sings. A new id restarts the animation. */
+  voiceId?: VoiceId;
+}
+
+export const Owl = memo(function Owl({ note, bounds, voiceId }: OwlProps): ReactNode {
+  const sprites = getOwlSprites(note);
+  const breath = useOscillation(NOTES.indexOf(note));
+  const blink = useBlink(NOTES.indexOf(note));
+  const opening = useSharedValue(0);
+  const stretch = useSharedValue(0);
+
+  useEffect(() => {
+    if (voiceId === undefined) {
+      opening.set(withTiming(0, CLOSE_TIMING));
+      return;
+    }
+    opening.set(withTiming(1, OPEN_TIMING));
+    stretch.set(0);
+    stretch.set(withSequence(withTiming(1, STRETCH_TIMING), withTiming(0, RELAX_TIMING)));
+  }, [voiceId, opening, stretch]);
+
+  const singingOpacity = useDerivedValue<number>(() =>
+    opening.get() > POSE_SWITCH_THRESHOLD ? 1 : 0,
+  );
+  const restingOpacity = useDerivedValue(() => 1 - singingOpacity.get());
+  const eyelidOpacity = useDerivedValue(() => Math.max(blink.get(), singingOpacity.get()));
+  const bodyStyle = useAnimatedStyle(() => ({
+    transform: [
+      { scaleY: 1 + BREATH_AMPLITUDE * breath.get() + STRETCH_AMPLITUDE * stretch.get() },
+    ],
+  }));
+  const wingStyle = useAnimatedStyle(() => {
+    const angle =
+      FOLDED_WING_ANGLE_DEGREES * (1 - opening.get()) + FLAP_ANGLE_DEGREES * stretch.get();
+    return { opacity: singingOpacity.get(), transform: [{ rotate: `${angle}deg` }] };
+  });
+
+  const openWing = (
+    <Animated.View style={[styles.wing, wingStyle]}>
+      <Sprite asset={sprites.openWing} />
+    </Animated.View>
+  );
+  return (
+    <Animated.View style={[styles.owl, getRectStyle(bounds), bodyStyle]}>
+      {openWing}
+      <View style={styles.mirror}>{openWing}</View>
+      <Sprite asset={sprites.body} />
+      <PoseLayer asset={sprites.foldedWings} opacity={restingOpacity} />
+      <Sprite asset={sprites.head} />
+      <PoseLayer asset={sprites.eyelids} opacity={eyelidOpacity} />
+      <PoseLayer asset={sprites.openBeak} opacity={singingOpacity} />
+    </Animated.View>
+  );
+});
+
+// React Native parses only whole percentages in a `transformOrigin` string.
+const FEET_ORIGIN = `50% ${Math.round((-100 * OWL_DRAWING.y) / OWL_DRAWING.height)}%`;
+const SHOULDER_ORIGIN = '37% 63%';
+
+const styles = StyleSheet.create({
+  owl: { transformOrigin: FEET_ORIGIN, pointerEvents: 'none' },
+  wing: { ...StyleSheet.absoluteFill, transformOrigin: SHOULDER_ORIGIN },
+  mirror: { ...StyleSheet.absoluteFill, transform: [{ scaleX: -1 }] },
+});

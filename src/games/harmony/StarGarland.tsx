@@ -1,0 +1,31 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { harmonySprites } from '../../assets/images/harmony';
+import { Sprite } from '../../components/Sprite';
+import { computeGarlandStars } from './garlandLayout';
+import type { OwlLayout } from './harmonyLayout';
+
+interface StarGarlandProps {
+  lowerOwl: OwlLayout;
+  higherOwl: OwlLayout;
+  scale: number;
+}
+
+/** Links the note names of two owls that sing together. */
+export const StarGarland = memo(function StarGarland({
+  lowerOwl,
+  higherOwl,
+  scale,
+}: StarGarlandProps): ReactNode {
+  return (
+    <View testID={`garland-${lowerOwl.note}-${higherOwl.note}`} style={styles.garland}>
+      {computeGarlandStars(lowerOwl.label, higherOwl.label, scale).map((bounds, index) => (
+        <Sprite key={index} asset={harmonySprites.star} bounds={bounds} />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  garland: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});

@@ -1,0 +1,38 @@
+import {
+  clamp,
+  createCentredRect,
+  getDistance,
+  type Point,
+  type Rect,
+} from '../../layout/geometry';
+
+const STAR_SPACING = 21;
+const STAR_SIZES = [28, 19];
+const ARC_HEIGHT_RATIO = 0.16;
+const MIN_ARC_HEIGHT = 26;
+const MAX_ARC_HEIGHT = 52;
+
+/**
+ * Returns the stars of an arc between two points, excluding both. The arc bends to the left of
+ * the direction from `start` to `end`: towards the sky, when `end` is the higher note.
+ */
+export function computeGarlandStars(start: Point, end: Point, scale: number): Rect[] {
+  const length = getDistance(start, end);
+  const direction = { x: (end.x - start.x) / length, y: (end.y - start.y) / length };
+  const arcHeight = clamp(
+    length * ARC_HEIGHT_RATIO,
+    MIN_ARC_HEIGHT * scale,
+    MAX_ARC_HEIGHT * scale,
+  );
+  const intervalCount = Math.round((length + arcHeight / 2) / (STAR_SPACING * scale));
+
+  return Array.from({ length: intervalCount - 1 }, (_, index) => {
+    const progress = (index + 1) / intervalCount;
+    const offset = 4 * progress * (1 - progress) * arcHeight;
+    const centre = {
+      x: start.x + direction.x * length * progress + direction.y * offset,
+      y: start.y + direction.y * length * progress - direction.x * offset,
+    };
+    return createCentredRect(centre, STAR_SIZES[index % STAR_SIZES.length] * scale);
+  });
+}

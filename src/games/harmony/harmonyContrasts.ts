@@ -1,0 +1,26 @@
+import type { ExerciseContrasts, ExerciseSound } from '../../exercises/exerciseDefinition';
+import { CHORD_VOICINGS, CHORDS } from '../../music/chords';
+import type { Note } from '../../music/notes';
+import { getHootKey } from './harmonyRules';
+
+/** The size of the group that sings against one owl, from the easiest level to the hardest. */
+const GROUP_SIZES = [3, 2];
+
+/** A group's lower notes have more bass than its top note. This gain keeps the group no louder. */
+const GROUP_TRIM = 0.87;
+
+/** The powers of different notes add up, so a gain of 1 / √n keeps the loudness of one owl. */
+function createGroupSound(notes: readonly Note[]): ExerciseSound {
+  return { keys: notes.map(getHootKey), volume: GROUP_TRIM / Math.sqrt(notes.length) };
+}
+
+export const HARMONY_CONTRASTS: ExerciseContrasts = {
+  levelCount: GROUP_SIZES.length,
+  createPair(level, random) {
+    const voicing = CHORD_VOICINGS[CHORDS[Math.floor(random() * CHORDS.length)]];
+    const group = voicing.slice(-GROUP_SIZES[level]);
+    // The ear follows the top note of a chord, so the single owl sings it and pitch is no clue.
+    const soloSound = { keys: group.slice(-1).map(getHootKey), volume: 1 };
+    return { more: createGroupSound(group), less: soloSound };
+  },
+};

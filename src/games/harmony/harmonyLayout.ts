@@ -1,0 +1,121 @@
+import { fitRectInside } from '../../layout/fitRect';
+import { createCentredRect, type Point, type Rect, type Size } from '../../layout/geometry';
+import type { SceneFrame } from '../../layout/sceneFrame';
+import { NOTES, type Note } from '../../music/notes';
+import {
+  LANDSCAPE_COMPOSITION,
+  PORTRAIT_COMPOSITION,
+  type Composition,
+} from './harmonyCompositions';
+
+export interface OwlLayout {
+  note: Note;
+  /** The touch area. */
+  bounds: Rect;
+  /** The whole drawing, which has room for the open wings. */
+  art: Rect;
+  label: Point;
+}
+
+export interface HarmonyLayout {
+  /** In the order of the scale. */
+  owls: OwlLayout[];
+  branch: Rect;
+  /** Where the branch meets the right edge of the trunk. */
+  branchRootX: number;
+  companion: Rect;
+  cue: Rect;
+  captionArea: Rect;
+}
+
+/** The `viewBox` that the eight drawings share, relative to the point between the feet. */
+export const OWL_DRAWING: Rect = { x: -300, y: -410, width: 600, height: 460 };
+
+// In composition units.
+const BRANCH_ROOT_X = -22;
+const COMPANION_SIZE = 80;
+const CUE_SIZE = 104;
+const PORTRAIT_CAPTION_SIZE: Size = { width: 184, height: 84 };
+
+const MARGIN = 8;
+/** The smallest phone has no height to spare, but a tablet keeps the top owl clear of the buttons. */
+const TABLET_TOP_MARGIN = 60;
+
+/** Maps composition units to points. */
+interface Placement {
+  origin: Point;
+  scale: number;
+}
+
+function transformPoint({ x, y }: Point, { origin, scale }: Placement): Point {
+  return { x: origin.x + x * scale, y: origin.y + y * scale };
+}
+
+function transformRect(rect: Rect, placement: Placement): Rect {
+  const { scale } = placement;
+  return {
+    ...transformPoint(rect, placement),
+    width: rect.width * scale,
+    height: rect.height * scale,
+  };
+}
+
+/** Fits the composition below the corner buttons. In portrait it takes the frame's caption band. */
+function computePlacement({ bounds, anchor }: Composition, frame: SceneFrame): Placement {
+  const { safeArea, leadingButton, controlScale } = frame;
+  const top = leadingButton.y + leadingButton.height + (controlScale - 1) * TABLET_TOP_MARGIN;
+  const area = { ...safeArea, y: top, height: safeArea.y + safeArea.height - top };
+  const fitted = fitRectInside(area, bounds.width / bounds.height, anchor);
+  const scale = fitted.width / bounds.width;
+  return { scale, origin: { x: fitted.x - bounds.x * scale, y: fitted.y - bounds.y * scale } };
+}
+
+function computeOwlLayout(note: Note, composition: Composition, placement: Placement): OwlLayout {
+  const { target, feetY, owlScale, label } = composition.perches[note];
+  const { width, height } = composition.targetSize;
+  const art = transformRect(OWL_DRAWING, { origin: { x: target.x, y: feetY }, scale: owlScale });
+  return {
+    note,
+    bounds: transformRect(createCentredRect(target, width, height), placement),
+    art: transformRect(art, placement),
+    label: transformPoint(label, placement),
+  };
+}
+
+function computeCompanionBounds({ safeArea }: SceneFrame, size: number): Rect {
+  return {
+    x: safeArea.x + safeArea.width - size - MARGIN,
+    y: safeArea.y + safeArea.height - size - MARGIN,
+    width: size,
+    height: size,
+  };
+}
+
+/** Above the bird in portrait, and on its left in landscape. */
+function computeCueBounds({ isPortrait }: SceneFrame, companion: Rect, size: number): Rect {
+  const right = isPortrait ? companion.x + companion.width : companion.x;
+  const bottom = isPortrait ? companion.y : companion.y + companion.height;
+  return { x: right - size, y: bottom - size, width: size, height: size };
+}
+
+/** In portrait, the caption moves to the sky on the left of the climbing branch. */
+function computeCaptionArea({ isPortrait, captionArea }: SceneFrame, scale: number): Rect {
+  if (!isPortrait) return captionArea;
+  const { width, height } = PORTRAIT_CAPTION_SIZE;
+  return { ...captionArea, width: width * scale, height };
+}
+
+export function computeHarmonyLayout(frame: SceneFrame): HarmonyLayout {
+  const composition = frame.isPortrait ? PORTRAIT_COMPOSITION : LANDSCAPE_COMPOSITION;
+  const placement = computePlacement(composition, frame);
+  const { origin, scale } = placement;
+  const companion = computeCompanionBounds(frame, COMPANION_SIZE * scale);
+  return {
+    owls: NOTES.map((note) => computeOwlLayout(note, composition, placement)),
+    branch: transformRect(composition.branch, placement),
+    branchRootX: origin.x + BRANCH_ROOT_X * scale,
+    companion,
+    cue: computeCueBounds(frame, companion, CUE_SIZE * scale),
+    captionArea: computeCaptionArea(frame, scale),
+  };
+}
