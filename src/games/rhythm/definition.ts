@@ -1,12 +1,28 @@
-import { View } from 'react-native';
+import { rhythmSprites } from '../../assets/images/rhythm';
+import { NOTE_VALUES } from '../../music/noteValues';
 import type { GameDefinition } from '../gameDefinition';
+import { MeadowBackdrop } from './MeadowBackdrop';
+import { RACE_MIX_KEYS } from './raceMixes';
+import { RevealedHare } from './RevealedHare';
+import { RhythmPlayArea } from './RhythmPlayArea';
+import { getStepSoundKey, stepContrasts } from './stepContrasts';
 
 export const rhythmGame: GameDefinition = {
   id: 'rhythm',
   animal: 'hare',
   introLine: 'narr_hare_intro',
   instructionLine: 'narr_hare_instruction',
-  soundKeys: [],
-  Backdrop: View,
-  PlayArea: View,
+  soundKeys: RACE_MIX_KEYS,
+  Backdrop: MeadowBackdrop,
+  PlayArea: RhythmPlayArea,
+  exercise: {
+    ...stepContrasts,
+    soundKeys: NOTE_VALUES.map(getStepSoundKey),
+    questions: [
+      { line: 'narr_question_quick_steps', answer: 'more', cue: rhythmSprites.quickStepsCue },
+      { line: 'narr_question_slow_steps', answer: 'less', cue: rhythmSprites.slowStepsCue },
+    ],
+    cover: rhythmSprites.haystack,
+    RevealedOption: RevealedHare,
+  },
 };

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { FADE_TIMING } from '../../animation/fadeTiming';
+import { useOscillation } from '../../animation/idleAnimations';
+import { rhythmSprites } from '../../assets/images/rhythm';
+import { Sprite } from '../../components/Sprite';
+import { TouchTarget } from '../../components/TouchTarget';
+import type { Rect } from '../../layout/geometry';
+import { BEAT_DURATION_MS, RACE_DURATION_MS } from '../../music/noteValues';
+
+const WAVE_DURATION_MS = 900;
+const WAVE_SHRINKAGE = 0.07;
+/** During a race, the cloth is lowered by this fraction of the flag's height, and shrinks. */
+const LOWERING_RATIO = 0.12;
+const LOWERED_SHRINKAGE = 0.4;
+const DRUM_PULSE_SCALE = 0.14;
+
+interface StartFlagProps {
+  bounds: Rect;
+  raceTimeMs: SharedValue<number>;
+  isRunning: boolean;
+  onStart(): void;
+}
+
+/** The flag that starts the race, and the drum that shows its click. */
+export function StartFlag({ bounds, raceTimeMs, isRunning, onStart }: StartFlagProps): ReactNode {
+  const { t } = useTranslation();
+  const wave = useOscillation(0, WAVE_DURATION_MS);
+  const lowering = useDerivedValue(() => withTiming(isRunning ? 1 : 0, FADE_TIMING));
+  const loweringDistance = bounds.height * LOWERING_RATIO;
+
+  const clothStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: loweringDistance * lowering.get() },
+      { scale: 1 - LOWERED_SHRINKAGE * lowering.get() },
+      { scaleX: 1 - WAVE_SHRINKAGE * wave.get() },
+    ],
+  }));
+  const drumStyle = useAnimatedStyle(() => {
+    const timeMs = raceTimeMs.get();
+    const isClicking = timeMs >= 0 && timeMs < RACE_DURATION_MS;
+    const beatProgress = isClicking ? (timeMs / BEAT_DURATION_MS) % 1 : 1;
+    return { transform: [{ scale: 1 + DRUM_PULSE_SCALE * (1 - beatProgress) ** 3 }] };
+  });
+
+  return (
+    <TouchTarget
+      testID="start-flag"
+      label={t('rhythm.startRace')}
+      aria-disabled={isRunning}
+      bounds={bounds}
+      onActivate={onStart}
+    >
+      <Sprite asset={rhythmSprites.flagStand} />
+      <Animated.View style={[styles.cloth, clothStyle]}>
+        <Sprite asset={rhythmSprites.flagCloth} />
+      </Animated.View>
+      <Animated.View style={[styles.drum, drumStyle]}>
+        <Sprite asset={rhythmSprites.drum} />
+      </Animated.View>
+    </TouchTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  cloth: { ...StyleSheet.absoluteFill, transformOrigin: '20% 40%' },
+  drum: { ...StyleSheet.absoluteFill, transformOrigin: '58% 96%' },
+});

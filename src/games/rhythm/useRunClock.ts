@@ -1,0 +1,42 @@
+import { useEffect, useMemo } from 'react';
+import {
+  cancelAnimation,
+  Easing,
+  ReduceMotion,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { BEFORE_RUN_TIME_MS, CROUCH_DURATION_MS } from './hopMotion';
+
+export interface RunClock {
+  /** The time after the run's first note, advanced on the UI thread. */
+  timeMs: SharedValue<number>;
+  runFrom(positionMs: number): void;
+  reset(): void;
+}
+
+export function useRunClock(runDurationMs: number): RunClock {
+  const timeMs = useSharedValue(BEFORE_RUN_TIME_MS);
+  useEffect(() => () => cancelAnimation(timeMs), [timeMs]);
+
+  return useMemo(() => {
+    const endTimeMs = runDurationMs + CROUCH_DURATION_MS;
+    return {
+      timeMs,
+      runFrom(positionMs) {
+        // Assigning a number first also keeps withTiming from continuing the previous timeline.
+        timeMs.set(positionMs);
+        timeMs.set(
+          withTiming(endTimeMs, {
+            duration: endTimeMs - positionMs,
+            easing: Easing.linear,
+            // The hops are the lesson.
+            reduceMotion: ReduceMotion.Never,
+          }),
+        );
+      },
+      reset: () => timeMs.set(BEFORE_RUN_TIME_MS),
+    };
+  }, [timeMs, runDurationMs]);
+}
