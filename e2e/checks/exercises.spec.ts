@@ -14,7 +14,9 @@ for (const gameId of EXERCISE_GAME_IDS) {
       await waitForQuestion(page);
       await expect.poll(async () => (await audio.getOnsetKeys()).at(-1)).toMatch(/^narr_question_/);
       await app.tap(`exercise-option-${chooseOptionByEar(gameId, await audio.getOnsets())}`);
-      await expect.poll(() => audio.getOnsetKeys('narr_exercise_correct')).toHaveLength(questionIndex + 1);
+      await expect
+        .poll(() => audio.getOnsetKeys('narr_exercise_correct'))
+        .toHaveLength(questionIndex + 1);
     }
 
     await audio.waitForOnset('narr_exercise_end');

@@ -30,7 +30,10 @@ export class AppDriver {
   }
 
   async getScreenName(): Promise<string | undefined> {
-    const testId = await this.page.getByTestId(/^screen-/).last().getAttribute('data-testid');
+    const testId = await this.page
+      .getByTestId(/^screen-/)
+      .last()
+      .getAttribute('data-testid');
     return testId?.replace('screen-', '');
   }
 

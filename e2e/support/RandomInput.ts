@@ -47,7 +47,9 @@ export class RandomInput {
         .map((control) => control.getBoundingClientRect())
         .map((bounds) => ({ x: bounds.x + bounds.width / 2, y: bounds.y + bounds.height / 2 })),
     );
-    const visibleCentres = centres.filter(({ x, y }) => x === clamp(x, 1, width) && y === clamp(y, 1, height));
+    const visibleCentres = centres.filter(
+      ({ x, y }) => x === clamp(x, 1, width) && y === clamp(y, 1, height),
+    );
     if (visibleCentres.length > 0 && this.random() < 0.5) return this.pick(visibleCentres);
     return { x: this.random() * width, y: this.random() * height };
   }
@@ -64,7 +66,8 @@ export class RandomInput {
 
   private async moveFinger(): Promise<void> {
     const { touch } = this.context;
-    if (touch.fingerIds.length > 0) await touch.move(await this.drawPoint(), this.pick(touch.fingerIds));
+    if (touch.fingerIds.length > 0)
+      await touch.move(await this.drawPoint(), this.pick(touch.fingerIds));
   }
 
   private async liftFinger(): Promise<void> {

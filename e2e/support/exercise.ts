@@ -4,7 +4,13 @@ import { NOTES } from '../../src/music/notes';
 import { NOTE_VALUES } from '../../src/music/noteValues';
 import type { SoundOnset } from './installAudioProbe';
 
-export const EXERCISE_GAME_IDS = ['tempo', 'pitch', 'harmony', 'dynamics', 'rhythm'] as const satisfies GameId[];
+export const EXERCISE_GAME_IDS = [
+  'tempo',
+  'pitch',
+  'harmony',
+  'dynamics',
+  'rhythm',
+] as const satisfies GameId[];
 export type ExerciseGameId = (typeof EXERCISE_GAME_IDS)[number];
 
 /** The onsets of one sound of a pair are closer together than this. */
@@ -26,7 +32,8 @@ export function chooseOptionByEar(gameId: ExerciseGameId, onsets: SoundOnset[]):
   const sounds: SoundOnset[][] = [];
   for (const onset of onsets.filter(({ key }) => !key.startsWith('narr_'))) {
     const lastSound = sounds.at(-1);
-    if (lastSound && onset.timeMs - lastSound[0].timeMs < SAME_SOUND_WINDOW_MS) lastSound.push(onset);
+    if (lastSound && onset.timeMs - lastSound[0].timeMs < SAME_SOUND_WINDOW_MS)
+      lastSound.push(onset);
     else sounds.push([onset]);
   }
   const [firstMeasure, secondMeasure] = sounds.slice(-2).map(MEASURE_SOUND[gameId]);

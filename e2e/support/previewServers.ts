@@ -9,7 +9,12 @@ export const EMPTY_APP_URL = `http://localhost:${EMPTY_APP_PORT}`;
 type WebServer = Extract<PlaywrightTestConfig['webServer'], unknown[]>[number];
 
 function createWebServer(directory: string, port: number): WebServer {
-  return { command: `npx expo serve ${directory} --port ${port}`, env: { EXPO_OFFLINE: '1' }, port, cwd: process.cwd() };
+  return {
+    command: `npx expo serve ${directory} --port ${port}`,
+    env: { EXPO_OFFLINE: '1' },
+    port,
+    cwd: process.cwd(),
+  };
 }
 
 export const PREVIEW_SERVER = createWebServer('dev/dist', PREVIEW_PORT);
