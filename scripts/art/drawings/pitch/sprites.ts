@@ -36,6 +36,7 @@ export const sprites: SpriteDefinitions = {
   background: { drawing: 'background.svg', scale: 1, quality: 78 },
   birch: { drawing: 'birch.svg', scale: 1.6, ...SCENERY_QUALITY },
   bough: { drawing: 'bough.svg', scale: 1.7, ...SCENERY_QUALITY },
+  twig: { drawing: 'twig.svg', scale: 2 },
   canopyLeft: { drawing: 'canopyLeft.svg', scale: 1.5, ...SCENERY_QUALITY },
   canopyRight: { drawing: 'canopyRight.svg', scale: 1.5, ...SCENERY_QUALITY },
   undergrowthLeft: { drawing: 'undergrowthLeft.svg', scale: 1.5, ...SCENERY_QUALITY },
@@ -59,4 +60,6 @@ export const sprites: SpriteDefinitions = {
   highCue: { drawing: 'highCue.svg', scale: 1.5, alphaQuality: 60 },
   lowCue: { drawing: 'lowCue.svg', scale: 1.5, alphaQuality: 60 },
   chordCue: { drawing: 'chordCue.svg', scale: 1.3, pose: 'sing' },
+  leafCover: { drawing: 'leafCover.svg', scale: 2, ...SCENERY_QUALITY },
+  archedStem: { drawing: 'archedStem.svg', scale: 1.8, ...SCENERY_QUALITY },
 };

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { pitchSprites } from '../../assets/images/pitch';
+import { CompanionBird } from '../../components/Bird/CompanionBird';
+import { Sprite } from '../../components/Sprite';
+import { getRectStyle, type Rect } from '../../layout/geometry';
+
+/** Volette on a twig of the right-hand birch. The drawing is mirrored so that she faces the web. */
+export function PitchCompanion({ bounds }: { bounds: Rect }): ReactNode {
+  const size = bounds.width;
+  const twigWidth = size * 1.6;
+  const twigBounds = {
+    x: -size * 0.25,
+    y: size * 0.72,
+    width: twigWidth,
+    height: twigWidth / pitchSprites.twig.aspectRatio,
+  };
+  return (
+    <View style={[styles.mirrored, getRectStyle(bounds)]}>
+      <Sprite asset={pitchSprites.twig} bounds={twigBounds} />
+      <CompanionBird bounds={{ ...bounds, x: 0, y: 0 }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mirrored: { transform: [{ scaleX: -1 }], pointerEvents: 'none' },
+});
