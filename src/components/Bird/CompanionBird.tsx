@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { DerivedValue } from 'react-native-reanimated';
 import { useActivePlayer } from '../../context/storeHooks';
 import type { Rect } from '../../layout/geometry';
 import { useIsYawning } from '../../playLimit/PlayLimitWatcher';
@@ -9,8 +10,14 @@ import { useSpeakingBeak } from './useSpeakingBeak';
 /** Beyond the indices that a game gives to its own characters. */
 const CHARACTER_INDEX = 11;
 
-/** The active player's bird, who speaks the narration. `bounds` is a square, and she faces right. */
-export function CompanionBird({ bounds }: { bounds: Rect }): ReactNode {
+interface CompanionBirdProps {
+  /** A square. She faces right. */
+  bounds: Rect;
+  walkPhase?: DerivedValue<number>;
+}
+
+/** The active player's bird, who speaks the narration. */
+export function CompanionBird({ bounds, walkPhase }: CompanionBirdProps): ReactNode {
   const colour = useActivePlayer()?.birdColour ?? DEFAULT_BIRD_COLOUR;
   const pose = useIsYawning() ? 'yawn' : 'idle';
   const singAmount = useSpeakingBeak();
@@ -20,6 +27,7 @@ export function CompanionBird({ bounds }: { bounds: Rect }): ReactNode {
       bounds={bounds}
       pose={pose}
       characterIndex={CHARACTER_INDEX}
+      walkPhase={walkPhase}
       singAmount={singAmount}
     />
   );

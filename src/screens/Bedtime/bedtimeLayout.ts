@@ -1,0 +1,34 @@
+import { fitRectInside } from '../../layout/fitRect';
+import type { Rect } from '../../layout/geometry';
+import { mapRect } from '../../layout/mapRect';
+import type { SceneFrame } from '../../layout/sceneFrame';
+
+export type BedtimeLayout = Record<'nest' | 'bird' | 'message', Rect>;
+
+// Each composition is scaled as a whole to fit the play area.
+const PORTRAIT_COMPOSITION = {
+  size: { width: 400, height: 620 },
+  nest: { x: -450, y: -50, width: 860, height: 430 },
+  message: { x: 24, y: 380, width: 352, height: 150 },
+};
+const LANDSCAPE_COMPOSITION = {
+  size: { width: 720, height: 300 },
+  nest: { x: -370, y: -60, width: 740, height: 370 },
+  message: { x: 372, y: 30, width: 332, height: 210 },
+};
+
+/** In the units of nest.svg, from its left edge. */
+const NEST_SIZE = { width: 1000, height: 500 };
+const BIRD_IN_NEST = { x: 584, y: 116, width: 300, height: 300 };
+
+export function computeBedtimeLayout({ playArea, isPortrait }: SceneFrame): BedtimeLayout {
+  const composition = isPortrait ? PORTRAIT_COMPOSITION : LANDSCAPE_COMPOSITION;
+  const { size } = composition;
+  const bounds = fitRectInside(playArea, size.width / size.height);
+  const nest = mapRect(composition.nest, bounds, size);
+  return {
+    nest,
+    bird: mapRect(BIRD_IN_NEST, nest, NEST_SIZE),
+    message: mapRect(composition.message, bounds, size),
+  };
+}

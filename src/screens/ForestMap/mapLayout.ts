@@ -1,0 +1,126 @@
+import { GAME_IDS, type GameId } from '../../games/gameIds';
+import { clamp, type Rect } from '../../layout/geometry';
+import { mapRect } from '../../layout/mapRect';
+import type { SceneFrame } from '../../layout/sceneFrame';
+
+export interface StopLayout {
+  gameId: GameId;
+  /** The touch area, in content coordinates. */
+  bounds: Rect;
+  /** `animalArea`, `sign` and `leaf` are relative to `bounds`. */
+  animalArea: Rect;
+  sign: Rect;
+  leaf: Rect;
+}
+
+export interface MapLayout {
+  /** Points per drawing unit. */
+  scale: number;
+  /** The path layer in content coordinates. Its top is above the window unless all of it shows. */
+  panorama: Rect;
+  /** The window's y at which the foreground layer begins. */
+  foregroundTop: number;
+  stops: StopLayout[];
+  /** The scroll offset that presents each stop. */
+  snapOffsets: number[];
+  /** The bird at x = 0 of the drawing, in content coordinates. */
+  bird: Rect;
+}
+
+// All lengths are in the units of scripts/art/drawings/forestMap/path.svg.
+const PANORAMA_SIZE = { width: 3072, height: 1280 };
+const FIRST_STOP_X = 340;
+const STOP_SPACING = 480;
+const STOP_WIDTH = 340;
+const MAX_ANIMAL_HEIGHT = 350;
+/** The ground, branch or water on which each stop's animals stand. */
+const ANIMAL_BASE_Y: Record<GameId, number> = {
+  tempo: 866,
+  pitch: 846,
+  harmony: 800,
+  dynamics: 872,
+  rhythm: 864,
+  memory: 830,
+};
+/** Relative to the stop's x. */
+const SIGN = { x: 0, y: 858, width: 180, height: 84 };
+const LEAF = { x: 146, y: 806, width: 72, height: 72 };
+const BIRD = { x: -80, y: 810, width: 160, height: 160 };
+const BIRD_DISTANCE_TO_STOP = 92;
+export const BIRD_START_X = 205;
+
+const FOREGROUND_HEIGHT = 200;
+const FOREGROUND_MIN_Y = 930;
+
+/** One stop and the edge of the next. */
+const PORTRAIT_VISIBLE_WIDTH = 590;
+const PORTRAIT_STOP_LEFT = 215;
+const PHONE_VISIBLE_HEIGHT = 560;
+/** Added to the visible height for each unit of `controlScale` above 1. */
+const TABLET_EXTRA_HEIGHT = 400;
+/** A wider window would show the ends of the distant layer. */
+const MAX_VISIBLE_WIDTH = 1700;
+/** The share of the hidden height that is cropped from the top. */
+const TOP_CROP_RATIO = 0.61;
+/** In landscape a stop is presented at this fraction of the window's width. */
+const LANDSCAPE_STOP_POSITION = 0.5;
+
+function getStopX(stopIndex: number): number {
+  return FIRST_STOP_X + stopIndex * STOP_SPACING;
+}
+
+/** Returns the x, in drawing units, at which the bird stands when it visits a stop. */
+export function getBirdX(stopIndex: number): number {
+  return getStopX(stopIndex) - BIRD_DISTANCE_TO_STOP;
+}
+
+function computeScale({ width, height, isPortrait, controlScale }: SceneFrame): number {
+  if (isPortrait) return Math.max(width / PORTRAIT_VISIBLE_WIDTH, height / PANORAMA_SIZE.height);
+  const visibleHeight = PHONE_VISIBLE_HEIGHT + TABLET_EXTRA_HEIGHT * (controlScale - 1);
+  return Math.max(height / visibleHeight, width / MAX_VISIBLE_WIDTH);
+}
+
+function computeStopLayout(stopIndex: number, panorama: Rect, minY: number): StopLayout {
+  const gameId = GAME_IDS[stopIndex];
+  const scale = panorama.width / PANORAMA_SIZE.width;
+  const top = Math.max(ANIMAL_BASE_Y[gameId] - MAX_ANIMAL_HEIGHT, (minY - panorama.y) / scale);
+  const x = getStopX(stopIndex) - STOP_WIDTH / 2;
+  const area = { x, y: top, width: STOP_WIDTH, height: SIGN.y + SIGN.height - top };
+  const stopOrigin = { x: (STOP_WIDTH / 2) * scale, y: -top * scale, width: scale, height: scale };
+  return {
+    gameId,
+    bounds: mapRect(area, panorama, PANORAMA_SIZE),
+    animalArea: {
+      x: 0,
+      y: 0,
+      width: STOP_WIDTH * scale,
+      height: (ANIMAL_BASE_Y[gameId] - top) * scale,
+    },
+    sign: mapRect(SIGN, stopOrigin),
+    leaf: mapRect(LEAF, stopOrigin),
+  };
+}
+
+export function computeMapLayout(frame: SceneFrame): MapLayout {
+  const scale = computeScale(frame);
+  const width = PANORAMA_SIZE.width * scale;
+  const height = PANORAMA_SIZE.height * scale;
+  const panorama = { x: 0, y: (frame.height - height) * TOP_CROP_RATIO, width, height };
+  const stopLeft = frame.isPortrait
+    ? PORTRAIT_STOP_LEFT * scale
+    : frame.width * LANDSCAPE_STOP_POSITION;
+
+  return {
+    scale,
+    panorama,
+    foregroundTop: Math.max(
+      frame.height - FOREGROUND_HEIGHT * scale,
+      panorama.y + FOREGROUND_MIN_Y * scale,
+    ),
+    stops: GAME_IDS.map((_, index) => computeStopLayout(index, panorama, frame.playArea.y)),
+    snapOffsets: GAME_IDS.map((_, index) =>
+      clamp(getStopX(index) * scale - stopLeft, 0, width - frame.width),
+    ),
+    bird: mapRect(BIRD, panorama, PANORAMA_SIZE),
+  };
+}

@@ -1,0 +1,40 @@
+import { fitRectInside } from '../../layout/fitRect';
+import type { Rect } from '../../layout/geometry';
+import { mapRect } from '../../layout/mapRect';
+import type { SceneFrame } from '../../layout/sceneFrame';
+
+export type LaunchLayout = Record<'title' | 'subtitle' | 'stump' | 'bird' | 'playButton', Rect>;
+
+// Each composition is scaled as a whole to fit the play area.
+const PORTRAIT_COMPOSITION = {
+  size: { width: 400, height: 630 },
+  title: { x: 10, y: -8, width: 382, height: 118 },
+  subtitle: { x: 51, y: 104, width: 298, height: 57 },
+  stump: { x: 4, y: 152, width: 392, height: 350 },
+  playButton: { x: 74, y: 510, width: 252, height: 104 },
+};
+const LANDSCAPE_COMPOSITION = {
+  size: { width: 760, height: 300 },
+  title: { x: 384, y: -4, width: 382, height: 118 },
+  subtitle: { x: 420, y: 110, width: 298, height: 57 },
+  stump: { x: -8, y: -50, width: 392, height: 350 },
+  playButton: { x: 443, y: 182, width: 252, height: 104 },
+};
+
+/** In the units of stump.svg. */
+const STUMP_SIZE = { width: 560, height: 500 };
+const BIRD_ON_STUMP = { x: 108, y: 46, width: 286, height: 286 };
+
+export function computeLaunchLayout({ playArea, isPortrait }: SceneFrame): LaunchLayout {
+  const composition = isPortrait ? PORTRAIT_COMPOSITION : LANDSCAPE_COMPOSITION;
+  const { size } = composition;
+  const bounds = fitRectInside(playArea, size.width / size.height);
+  const stump = mapRect(composition.stump, bounds, size);
+  return {
+    stump,
+    bird: mapRect(BIRD_ON_STUMP, stump, STUMP_SIZE),
+    title: mapRect(composition.title, bounds, size),
+    subtitle: mapRect(composition.subtitle, bounds, size),
+    playButton: mapRect(composition.playButton, bounds, size),
+  };
+}
