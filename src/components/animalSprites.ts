@@ -1,5 +1,6 @@
 import { dynamicsSprites } from '../assets/images/dynamics';
 import { harmonySprites } from '../assets/images/harmony';
+import { memorySprites } from '../assets/images/memory';
 import { pitchSprites } from '../assets/images/pitch';
 import { rhythmSprites } from '../assets/images/rhythm';
 import { tempoSprites } from '../assets/images/tempo';
@@ -21,5 +22,5 @@ export const ANIMAL_SPRITES: Record<Animal, AnimalSprites> = {
   owl: harmonySprites,
   toad: dynamicsSprites,
   hare: rhythmSprites,
-  bird: harmonySprites,
+  bird: memorySprites,
 };
