@@ -10,6 +10,10 @@ function defineSingingToad(pose: string): SpriteDefinition {
   return { drawing: 'singingToad.svg', scale: 0.85, pose, quality: 78 };
 }
 
+function defineSoundWaves(pose?: string): SpriteDefinition {
+  return { drawing: 'soundWaves.svg', scale: 2.4, pose };
+}
+
 /** Bubbles and bursts are drawn in the colours of C4. */
 function getColourMap(note: Note): Record<string, string> {
   const { pigment, ink } = NOTE_COLOURS[note];
@@ -19,10 +23,13 @@ function getColourMap(note: Note): Record<string, string> {
 function defineNoteSprites(note: Note): [string, SpriteDefinition][] {
   const colourMap = getColourMap(note);
   return [
-    [`bubble${note}`, { drawing: 'bubble.svg', scale: 1.8, colourMap }],
+    [
+      `bubble${note}`,
+      { drawing: 'bubble.svg', scale: 1.8, colourMap, quality: 78, alphaQuality: 70 },
+    ],
     [
       `burst${note}`,
-      { drawing: 'burst.svg', scale: 1.6, colourMap, quality: 60, alphaQuality: 50 },
+      { drawing: 'burst.svg', scale: 1.4, colourMap, quality: 60, alphaQuality: 50 },
     ],
   ];
 }
@@ -32,10 +39,10 @@ export const sprites: SpriteDefinitions = {
   mapStopBlink: { drawing: 'mapStop.svg', scale: 0.95, parts: ['eyelids'], pose: 'blink' },
   badge: { drawing: 'toad.svg', scale: 240 / 340, viewBox: [166, -8, 340, 340] },
 
-  pond: { drawing: 'pond.svg', scale: 1.1, quality: 78 },
+  pond: { drawing: 'pond.svg', scale: 1.1, quality: 74 },
   willow: { drawing: 'willow.svg', scale: 1.3, quality: 72, alphaQuality: 60 },
   reeds: { drawing: 'reeds.svg', scale: 1.6, quality: 76, alphaQuality: 60 },
-  lilyPads: { drawing: 'lilyPads.svg', scale: 1.6, alphaQuality: 60 },
+  lilyPad: { drawing: 'lilyPad.svg', scale: 1.6, alphaQuality: 60 },
   ripples: { drawing: 'ripples.svg', scale: 1, alphaQuality: 60 },
   dragonfly: { drawing: 'dragonfly.svg', scale: 1.6 },
 
@@ -47,6 +54,9 @@ export const sprites: SpriteDefinitions = {
   nearCheek: defineToadPart('nearCheek', 'blow'),
   farCheek: defineToadPart('farCheek', 'blow'),
   ...Object.fromEntries(NOTES.flatMap(defineNoteSprites)),
+  pianoWaves: defineSoundWaves(),
+  mezzoForteWaves: defineSoundWaves('mezzoForte'),
+  forteWaves: defineSoundWaves('forte'),
 
   pianoToad: defineSingingToad('piano'),
   mezzoForteToad: defineSingingToad('mezzoForte'),

@@ -1,0 +1,71 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  interpolate,
+  ReduceMotion,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+import { useBlink } from '../../animation/idleAnimations';
+import { dynamicsSprites } from '../../assets/images/dynamics';
+import { Breathing } from '../../components/Breathing';
+import { PoseLayer } from '../../components/PoseLayer';
+import { Sprite } from '../../components/Sprite';
+import { getRectStyle, type Rect } from '../../layout/geometry';
+import type { Dynamic } from '../../music/dynamics';
+import { INFLATION_DURATION_MS } from './bubblePath';
+import type { Bubble } from './bubbleRules';
+import { createLessonTiming } from './createLessonTiming';
+
+const CHEEK_SWELLINGS: Record<Dynamic, number> = { p: 0.55, mf: 0.85, f: 1.2 };
+const INHALE_TIMING = createLessonTiming(160, Easing.out(Easing.quad));
+const EXHALE_TIMING = createLessonTiming(INFLATION_DURATION_MS, Easing.in(Easing.cubic));
+
+/** The toad on its stone. It blows each `newestBubble` with cheeks that swell to match its size. */
+export function Toad({ bounds, newestBubble }: { bounds: Rect; newestBubble?: Bubble }): ReactNode {
+  const blink = useBlink();
+  const swelling = useSharedValue(0);
+  const bubbleId = newestBubble?.id;
+  const bubbleSize = newestBubble?.size;
+
+  useEffect(() => {
+    if (bubbleId === undefined || bubbleSize === undefined) return;
+    const inhale = withTiming(CHEEK_SWELLINGS[bubbleSize], INHALE_TIMING);
+    swelling.set(withSequence(ReduceMotion.Never, inhale, withTiming(0, EXHALE_TIMING)));
+  }, [swelling, bubbleId, bubbleSize]);
+
+  const blowOpacity = useDerivedValue(() => interpolate(swelling.get(), [0, 0.3], [0, 1], 'clamp'));
+  const smileOpacity = useDerivedValue(() => 1 - blowOpacity.get());
+  const cheekStyle = useAnimatedStyle(() => ({
+    opacity: blowOpacity.get(),
+    transform: [{ scale: interpolate(swelling.get(), [0, 1], [0.6, 1]) }],
+  }));
+
+  return (
+    <View style={[getRectStyle(bounds), styles.toad]}>
+      <Sprite asset={dynamicsSprites.stone} />
+      <Breathing>
+        <Animated.View style={[styles.farCheek, cheekStyle]}>
+          <Sprite asset={dynamicsSprites.farCheek} />
+        </Animated.View>
+        <Sprite asset={dynamicsSprites.toad} />
+        <PoseLayer asset={dynamicsSprites.eyelids} opacity={blink} />
+        <PoseLayer asset={dynamicsSprites.smile} opacity={smileOpacity} />
+        <Animated.View style={[styles.nearCheek, cheekStyle]}>
+          <Sprite asset={dynamicsSprites.nearCheek} />
+        </Animated.View>
+        <PoseLayer asset={dynamicsSprites.lips} opacity={blowOpacity} />
+      </Breathing>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toad: { pointerEvents: 'none' },
+  nearCheek: { ...StyleSheet.absoluteFill, transformOrigin: '58% 41%' },
+  farCheek: { ...StyleSheet.absoluteFill, transformOrigin: '80% 41%' },
+});

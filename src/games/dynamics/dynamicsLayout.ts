@@ -1,0 +1,129 @@
+import { fitRectInside } from '../../layout/fitRect';
+import type { Point, Rect } from '../../layout/geometry';
+import type { SceneFrame } from '../../layout/sceneFrame';
+import { MIN_TARGET_SIZE } from '../../layout/touchTargets';
+import type { Dynamic } from '../../music/dynamics';
+
+/** The two control points of a cubic Bézier curve, and the x at which it leaves the window. */
+export interface Route {
+  firstControl: Point;
+  secondControl: Point;
+  exitX: number;
+}
+
+export interface DynamicsLayout {
+  toad: Rect;
+  mouth: Point;
+  ripples: Rect;
+  lilyPad: Rect;
+  companion: Rect;
+  captionArea: Rect;
+  bubbleDiameters: Record<Dynamic, number>;
+  /** Every bubble's route lies between these two. */
+  outerRoutes: [Route, Route];
+  /** Bubbles stay between its left and right edges. */
+  bubbleArea: Rect;
+}
+
+const TOAD_ASPECT_RATIO = 560 / 520;
+const RIPPLES_ASPECT_RATIO = 720 / 130;
+const LILY_PAD_ASPECT_RATIO = 280 / 100;
+// As fractions of their drawings.
+const MOUTH = { x: 0.775, y: 0.42 };
+const COMPANION_BASE = { x: 0.52, y: 0.46 };
+
+const BUBBLE_SIZE_RATIOS: Record<Dynamic, number> = { p: 1, mf: 1.45, f: 2 };
+/** Leaves room for the word under a bubble that pops at the edge of the window. */
+const BUBBLE_MARGIN = 16;
+
+// As fractions of the window. The routes spread the bubbles over the sky, then converge on the gap
+// between the corner buttons, so that a touch aimed at a bubble does not leave the game.
+const PORTRAIT_ROUTES: [Route, Route] = [
+  { firstControl: { x: 0.57, y: 0.2 }, secondControl: { x: -0.33, y: 0.8 }, exitX: 0.52 },
+  { firstControl: { x: 1.27, y: 0 }, secondControl: { x: 0.67, y: 0.46 }, exitX: 0.34 },
+];
+const LANDSCAPE_ROUTES: [Route, Route] = [
+  { firstControl: { x: 0.7, y: 0.04 }, secondControl: { x: -0.1, y: 0.36 }, exitX: 0.35 },
+  { firstControl: { x: 1.46, y: 0.84 }, secondControl: { x: 0.56, y: 0.22 }, exitX: 0.68 },
+];
+
+function getPointInRect(rect: Rect, fractions: Point): Point {
+  return { x: rect.x + fractions.x * rect.width, y: rect.y + fractions.y * rect.height };
+}
+
+function scaleRoute({ firstControl, secondControl, exitX }: Route, frame: SceneFrame): Route {
+  const window = { x: 0, y: 0, width: frame.width, height: frame.height };
+  return {
+    firstControl: getPointInRect(window, firstControl),
+    secondControl: getPointInRect(window, secondControl),
+    exitX: exitX * frame.width,
+  };
+}
+
+/** Returns the part of the play area in which the toad and the bird stand. */
+function computeCharacterArea({ playArea, captionArea, isPortrait }: SceneFrame): Rect {
+  return isPortrait ? { ...playArea, height: playArea.height - captionArea.height } : playArea;
+}
+
+function computeToadBounds(characterArea: Rect, isPortrait: boolean): Rect {
+  const width = characterArea.width * (isPortrait ? 0.68 : 0.38);
+  const height = characterArea.height * (isPortrait ? 0.54 : 0.92);
+  const { x, y: bottom } = getPointInRect(characterArea, { x: 0.01, y: 0.97 });
+  const area = { x, y: bottom - height, width, height };
+  return fitRectInside(area, TOAD_ASPECT_RATIO, { x: 0, y: 1 });
+}
+
+function computeRipplesBounds(toad: Rect): Rect {
+  const width = toad.width * 1.28;
+  const height = width / RIPPLES_ASPECT_RATIO;
+  const x = toad.x + (toad.width - width) / 2;
+  return { x, y: toad.y + toad.height - height * 0.66, width, height };
+}
+
+function computeLilyPadBounds(characterArea: Rect, toad: Rect): Rect {
+  const width = toad.width * 0.42;
+  const height = width / LILY_PAD_ASPECT_RATIO;
+  const corner = getPointInRect(characterArea, { x: 0.99, y: 1 });
+  return { x: corner.x - width, y: corner.y - height, width, height };
+}
+
+function computeCompanionBounds(lilyPad: Rect): Rect {
+  const size = lilyPad.width * 0.9;
+  const base = getPointInRect(lilyPad, COMPANION_BASE);
+  return { x: base.x - size / 2, y: base.y - size, width: size, height: size };
+}
+
+/** The caption is at the bottom of the window, where no bubble passes. */
+function computeCaptionArea(frame: SceneFrame, toad: Rect, lilyPad: Rect): Rect {
+  const bottom = frame.safeArea.y + frame.safeArea.height;
+  if (frame.isPortrait) return { ...frame.captionArea, y: bottom - frame.captionArea.height };
+  const x = toad.x + toad.width;
+  const { height } = frame.captionArea;
+  return { x, y: bottom - height, width: lilyPad.x - x, height };
+}
+
+export function computeDynamicsLayout(frame: SceneFrame): DynamicsLayout {
+  const { playArea, controlScale, isPortrait } = frame;
+  const characterArea = computeCharacterArea(frame);
+  const toad = computeToadBounds(characterArea, isPortrait);
+  const lilyPad = computeLilyPadBounds(characterArea, toad);
+  const [firstRoute, lastRoute] = isPortrait ? PORTRAIT_ROUTES : LANDSCAPE_ROUTES;
+  const getDiameter = (size: Dynamic): number =>
+    MIN_TARGET_SIZE * controlScale * BUBBLE_SIZE_RATIOS[size];
+
+  return {
+    toad,
+    mouth: getPointInRect(toad, MOUTH),
+    ripples: computeRipplesBounds(toad),
+    lilyPad,
+    companion: computeCompanionBounds(lilyPad),
+    captionArea: computeCaptionArea(frame, toad, lilyPad),
+    bubbleDiameters: { p: getDiameter('p'), mf: getDiameter('mf'), f: getDiameter('f') },
+    outerRoutes: [scaleRoute(firstRoute, frame), scaleRoute(lastRoute, frame)],
+    bubbleArea: {
+      ...playArea,
+      x: playArea.x + BUBBLE_MARGIN,
+      width: playArea.width - 2 * BUBBLE_MARGIN,
+    },
+  };
+}
