@@ -10,12 +10,12 @@ function defineNoteSprites(note: PentatonicNote): [string, SpriteDefinition][] {
   const colourMap = { '#fffcf6': pigment, '#b0788c': ink };
   return [
     [`bloom${note}`, { ...FLOWER, parts: ['bloom'], colourMap }],
-    [`glow${note}`, { drawing: 'glow.svg', scale: 1.3, quality: 70, alphaQuality: 70, colourMap }],
+    [`glow${note}`, { drawing: 'glow.svg', scale: 1.1, quality: 70, alphaQuality: 70, colourMap }],
   ];
 }
 
 export const sprites: SpriteDefinitions = {
-  orchard: { drawing: 'orchard.svg', scale: 1.2, quality: 74 },
+  orchard: { drawing: 'orchard.svg', scale: 1.05, quality: 84 },
   lawn: { drawing: 'lawn.svg', scale: 1.25, ...FOLIAGE_ENCODING },
   canopy: { drawing: 'canopy.svg', scale: 1.6, ...FOLIAGE_ENCODING },
   hawthorn: { drawing: 'hawthorn.svg', scale: 1.7, ...FOLIAGE_ENCODING },

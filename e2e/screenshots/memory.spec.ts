@@ -1,0 +1,41 @@
+import { MAX_LENGTH } from '../../src/games/memory/memoryRules';
+import { listenToSequence, tapBirds } from '../support/memoryGame';
+import { testAtEveryWindowSize } from '../support/testAtEveryWindowSize';
+
+const ANIMATION_SETTLE_MS = 400;
+
+testAtEveryWindowSize('memory round', async ({ page, app, touch, audio }) => {
+  await app.launchGame('memory');
+  await app.captureScreenshot('memory-introduction');
+
+  await page.waitForFunction(() =>
+    window.audioProbe.onsets.some(({ key }) => key.startsWith('bird_')),
+  );
+  await app.captureScreenshot('memory-listening');
+
+  const [firstNote, secondNote] = await listenToSequence(page, audio);
+  await tapBirds(page, touch, audio, [firstNote]);
+  await page.waitForTimeout(2 * ANIMATION_SETTLE_MS);
+  await app.captureScreenshot('memory-turn');
+
+  await tapBirds(page, touch, audio, [firstNote]);
+  await audio.waitForOnset('narr_bird_listen_again');
+  await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  await app.captureScreenshot('memory-listen-again');
+
+  await listenToSequence(page, audio);
+  await tapBirds(page, touch, audio, [firstNote, secondNote]);
+  await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  await app.captureScreenshot('memory-success');
+});
+
+testAtEveryWindowSize('memory celebration', async ({ page, app, touch, audio }) => {
+  await app.launchGame('memory');
+  let notes: string[] = [];
+  while (notes.length < MAX_LENGTH) {
+    notes = await listenToSequence(page, audio);
+    await tapBirds(page, touch, audio, notes);
+  }
+  await audio.waitForOnset('narr_bird_celebration');
+  await app.captureScreenshot('memory-celebration');
+});

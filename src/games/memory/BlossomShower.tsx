@@ -1,0 +1,96 @@
+import { useEffect, type ReactNode } from 'react';
+import Animated, {
+  cancelAnimation,
+  Easing,
+  interpolate,
+  ReduceMotion,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { memorySprites } from '../../assets/images/memory';
+import { sharedSprites } from '../../assets/images/shared';
+import { Sprite } from '../../components/Sprite';
+import { useSceneFrame } from '../../components/useSceneFrame';
+import { getRectStyle } from '../../layout/geometry';
+import { CELEBRATION_DURATION_MS } from './MemorySession';
+
+const PARTICLE_COUNT = 36;
+const { petal, bloomC4, bloomD4, bloomE4, bloomG4, bloomA4 } = memorySprites;
+const PARTICLE_ASSETS = [
+  bloomC4,
+  petal,
+  bloomE4,
+  sharedSprites.musicNote,
+  bloomA4,
+  petal,
+  bloomD4,
+  sharedSprites.musicNote,
+  bloomG4,
+];
+const PARTICLE_WIDTH = 40;
+const SWAY_DISTANCE = 22;
+const SWAY_DEGREES = 35;
+const SWAY_COUNT = 2;
+/** The share of the celebration during which one particle falls. */
+const FALL_FRACTION = 0.55;
+/** Multiples of it spread evenly over 0 to 1. */
+const GOLDEN_RATIO_FRACTION = 0.618;
+
+/** Flowers, petals and notes that fall over the scene. With reduced motion they only fade. */
+export function BlossomShower(): ReactNode {
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(
+      withTiming(1, {
+        duration: CELEBRATION_DURATION_MS,
+        easing: Easing.linear,
+        reduceMotion: ReduceMotion.Never,
+      }),
+    );
+    return () => cancelAnimation(progress);
+  }, [progress]);
+
+  return Array.from({ length: PARTICLE_COUNT }, (_, index) => (
+    <Particle key={index} index={index} progress={progress} />
+  ));
+}
+
+function Particle({
+  index,
+  progress,
+}: {
+  index: number;
+  progress: SharedValue<number>;
+}): ReactNode {
+  const { width: windowWidth, height: windowHeight, controlScale } = useSceneFrame();
+  const isReducedMotion = useReducedMotion();
+  const asset = PARTICLE_ASSETS[index % PARTICLE_ASSETS.length];
+  const width = PARTICLE_WIDTH * controlScale * (asset === petal ? 0.6 : 1);
+  const height = width / asset.aspectRatio;
+  const x = ((index * GOLDEN_RATIO_FRACTION) % 1) * (windowWidth - width);
+  const order = index / PARTICLE_COUNT;
+
+  const particleStyle = useAnimatedStyle(() => {
+    const fall = isReducedMotion
+      ? order
+      : (progress.get() - order * (1 - FALL_FRACTION)) / FALL_FRACTION;
+    const sway = Math.sin(2 * Math.PI * SWAY_COUNT * fall + index);
+    return {
+      opacity: interpolate(progress.get(), [0, 0.06, 0.94, 1], [0, 1, 1, 0]),
+      transform: [
+        { translateX: SWAY_DISTANCE * sway },
+        { translateY: fall * (windowHeight + height) },
+        { rotate: `${SWAY_DEGREES * sway}deg` },
+      ],
+    };
+  });
+
+  return (
+    <Animated.View style={[getRectStyle({ x, y: -height, width, height }), particleStyle]}>
+      <Sprite asset={asset} />
+    </Animated.View>
+  );
+}

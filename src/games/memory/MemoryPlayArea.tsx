@@ -1,0 +1,85 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { FADE_TIMING } from '../../animation/fadeTiming';
+import { CompanionBird } from '../../components/Bird/CompanionBird';
+import { TouchSurface } from '../../components/TouchSurface';
+import { TouchTarget } from '../../components/TouchTarget';
+import { useSceneFrame } from '../../components/useSceneFrame';
+import { useHintGesture } from '../../guidance/GuidanceContext';
+import { getCentre, type Point } from '../../layout/geometry';
+import { findNearestTarget } from '../../layout/touchTargets';
+import { PENTATONIC_NOTES } from '../../music/notes';
+import { BlossomShower } from './BlossomShower';
+import { MemoryBird } from './MemoryBird';
+import { computeMemoryLayout } from './memoryLayout';
+import { isGameWon, type MemorySequence } from './memoryRules';
+import { CELEBRATION_DURATION_MS } from './MemorySession';
+import { PhaseCue } from './PhaseCue';
+import { SequenceFlowers } from './SequenceFlowers';
+import { useMemorySession } from './useMemorySession';
+
+const SUCCESS_CHEER_DURATION_MS = 1400;
+const SHADE_COLOUR = 'rgba(74, 76, 136, 0.24)';
+
+function getCheerDurationMs(sequence: MemorySequence): number {
+  if (isGameWon(sequence)) return CELEBRATION_DURATION_MS;
+  return sequence.phase === 'completed' ? SUCCESS_CHEER_DURATION_MS : 0;
+}
+
+export function MemoryPlayArea(): ReactNode {
+  const { t } = useTranslation();
+  const frame = useSceneFrame();
+  const layout = useMemo(() => computeMemoryLayout(frame), [frame]);
+  const { sequence, isInputLocked, heardCount, onsetCounts, tapBird } = useMemorySession();
+
+  useHintGesture(() =>
+    sequence.notes
+      .slice(sequence.inputIndex)
+      .map((note) => [getCentre(layout.birds[PENTATONIC_NOTES.indexOf(note)].bounds)]),
+  );
+
+  // The scenery dims while the child has to listen, which also sets off the singer's glow.
+  const isShaded = isInputLocked && sequence.phase !== 'completed';
+  const shadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isShaded ? 1 : 0, FADE_TIMING),
+  }));
+
+  const handlePointerDown = (pointer: Point): void => {
+    const bird = findNearestTarget(layout.birds, pointer);
+    if (bird) tapBird(bird.note);
+  };
+
+  return (
+    <TouchSurface onPointerDown={handlePointerDown}>
+      <Animated.View style={[styles.shade, shadeStyle]} />
+      <CompanionBird bounds={layout.companion} />
+      <PhaseCue phase={sequence.phase} bounds={layout.speechBubble} />
+      <SequenceFlowers layout={layout} sequence={sequence} heardCount={heardCount} />
+      {layout.birds.map((bird) => (
+        <MemoryBird
+          key={bird.note}
+          layout={bird}
+          onsetCount={onsetCounts[bird.note]}
+          cheerDurationMs={getCheerDurationMs(sequence)}
+        />
+      ))}
+      {isGameWon(sequence) && <BlossomShower />}
+      {layout.birds.map(({ note, bounds }) => (
+        <TouchTarget
+          key={note}
+          testID={`memory-bird-${note}`}
+          label={t(`memory.birds.${note}`)}
+          aria-disabled={isInputLocked}
+          bounds={bounds}
+          onActivate={() => tapBird(note)}
+        />
+      ))}
+    </TouchSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  shade: { ...StyleSheet.absoluteFill, backgroundColor: SHADE_COLOUR, pointerEvents: 'none' },
+});

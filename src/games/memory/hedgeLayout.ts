@@ -1,0 +1,113 @@
+import { fitRectOver } from '../../layout/fitRect';
+import type { Point, Rect, Size } from '../../layout/geometry';
+import type { SceneFrame } from '../../layout/sceneFrame';
+import type { BirdLayout, MemoryLayout } from './memoryLayout';
+
+export interface SceneryItem {
+  spriteName: 'orchard' | 'canopy' | 'hawthorn' | 'wildRose' | 'whiteBough' | 'pinkBough' | 'lawn';
+  bounds: Rect;
+  isMirrored?: boolean;
+}
+
+/** A drawing that a bird stands on, in the drawing's units. */
+interface Perch extends Size {
+  feet: Point;
+}
+
+/** The size of a bird in the units of a `Perch`. */
+const BIRD_SIZE = 240;
+const SHRUB: Perch = { width: 480, height: 540, feet: { x: 240, y: 80 } };
+const BOUGH: Perch = { width: 560, height: 200, feet: { x: 390, y: 76 } };
+/** The middle of the feet, as a fraction of the width of a bird that faces right. */
+const FEET_X = 0.59;
+const CANOPY_ASPECT_RATIO = 640 / 420;
+const LAWN_ASPECT_RATIO = 1600 / 230;
+
+function getFeet({ artBounds, isFacingLeft }: BirdLayout): Point {
+  return {
+    x: artBounds.x + artBounds.width * (isFacingLeft ? 1 - FEET_X : FEET_X),
+    y: artBounds.y + artBounds.height,
+  };
+}
+
+/** Returns the bounds that put the standing point of `perch` at `feet`. */
+function alignPerch(perch: Perch, feet: Point, bird: BirdLayout): Rect {
+  const scale = bird.bounds.width / BIRD_SIZE;
+  const feetX = bird.isFacingLeft ? perch.width - perch.feet.x : perch.feet.x;
+  return {
+    x: feet.x - feetX * scale,
+    y: feet.y - perch.feet.y * scale,
+    width: perch.width * scale,
+    height: perch.height * scale,
+  };
+}
+
+function createShrub(bird: BirdLayout, feet: Point, isHawthorn: boolean): SceneryItem {
+  return {
+    spriteName: isHawthorn ? 'hawthorn' : 'wildRose',
+    bounds: alignPerch(SHRUB, feet, bird),
+    isMirrored: bird.isFacingLeft,
+  };
+}
+
+/** A shrub under each bird, and one more beyond each end of the row. */
+function computeRowHedge(birds: BirdLayout[]): SceneryItem[] {
+  const createEndShrub = (bird: BirdLayout, direction: number): SceneryItem => {
+    const { x, y } = getFeet(bird);
+    const size = bird.bounds.width;
+    return createShrub(bird, { x: x + direction * 1.05 * size, y: y - 0.08 * size }, false);
+  };
+  const shrubs = birds.map((bird, index) => createShrub(bird, getFeet(bird), index % 2 === 0));
+  return [
+    createEndShrub(birds[birds.length - 1], 1),
+    createEndShrub(birds[0], -1),
+    ...shrubs.reverse(),
+  ];
+}
+
+/** A wall of shrubs along each side of the window, from which a bough reaches to each bird. */
+function computeZigzagHedge(birds: BirdLayout[], windowWidth: number): SceneryItem[] {
+  const boughs = birds.map((bird, index): SceneryItem => ({
+    spriteName: index % 3 === 1 ? 'whiteBough' : 'pinkBough',
+    bounds: alignPerch(BOUGH, getFeet(bird), bird),
+    isMirrored: bird.isFacingLeft,
+  }));
+  const shrubs = birds.map((bird, index) => {
+    const size = bird.bounds.width;
+    const overhang = size * (0.16 + 0.07 * index);
+    const x = bird.isFacingLeft ? windowWidth + overhang : -overhang;
+    return createShrub(bird, { x, y: getFeet(bird).y - 0.7 * size }, index % 3 !== 1);
+  });
+  return [...shrubs.reverse(), ...boughs];
+}
+
+/** The canopy and its birdhouse hang in the corner that the birds leave empty. */
+function computeCanopy(
+  { width: windowWidth, isPortrait }: SceneFrame,
+  birds: BirdLayout[],
+): SceneryItem {
+  const birdBelow = isPortrait ? birds[birds.length - 2] : birds[0];
+  const height = birdBelow.artBounds.y;
+  const width = height * CANOPY_ASPECT_RATIO;
+  const x = isPortrait ? windowWidth - 0.84 * width : 0;
+  return { spriteName: 'canopy', bounds: { x, y: 0, width, height }, isMirrored: isPortrait };
+}
+
+/** Returns the scenery from back to front. */
+export function computeScenery(
+  frame: SceneFrame,
+  { birds, lawnArea }: MemoryLayout,
+): SceneryItem[] {
+  const { width, height, isPortrait } = frame;
+  const lawnTop = lawnArea.y - 0.3 * lawnArea.height;
+  const lawn = { x: 0, y: lawnTop, width, height: height - lawnTop };
+  return [
+    {
+      spriteName: 'orchard',
+      bounds: fitRectOver({ x: 0, y: 0, width, height }, 1, { x: 0.5, y: 0.62 }),
+    },
+    computeCanopy(frame, birds),
+    ...(isPortrait ? computeZigzagHedge(birds, width) : computeRowHedge(birds)),
+    { spriteName: 'lawn', bounds: fitRectOver(lawn, LAWN_ASPECT_RATIO, { x: 0.5, y: 0 }) },
+  ];
+}
