@@ -11,6 +11,7 @@ import { useHintGesture } from '../../guidance/GuidanceContext';
 import { getCentre, type Point } from '../../layout/geometry';
 import { findNearestTarget } from '../../layout/touchTargets';
 import { PENTATONIC_NOTES } from '../../music/notes';
+import { COLOURS } from '../../ui/tokens';
 import { BlossomShower } from './BlossomShower';
 import { MemoryBird } from './MemoryBird';
 import { computeMemoryLayout } from './memoryLayout';
@@ -21,7 +22,7 @@ import { SequenceFlowers } from './SequenceFlowers';
 import { useMemorySession } from './useMemorySession';
 
 const SUCCESS_CHEER_DURATION_MS = 1400;
-const SHADE_COLOUR = 'rgba(74, 76, 136, 0.24)';
+const VEIL_OPACITY = 0.42;
 
 function getCheerDurationMs(sequence: MemorySequence): number {
   if (isGameWon(sequence)) return CELEBRATION_DURATION_MS;
@@ -40,10 +41,10 @@ export function MemoryPlayArea(): ReactNode {
       .map((note) => [getCentre(layout.birds[PENTATONIC_NOTES.indexOf(note)].bounds)]),
   );
 
-  // The scenery dims while the child has to listen, which also sets off the singer's glow.
-  const isShaded = isInputLocked && sequence.phase !== 'completed';
-  const shadeStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isShaded ? 1 : 0, FADE_TIMING),
+  // The scenery pales while the child has to listen.
+  const isVeiled = isInputLocked && sequence.phase !== 'completed';
+  const veilStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isVeiled ? VEIL_OPACITY : 0, FADE_TIMING),
   }));
 
   const handlePointerDown = (pointer: Point): void => {
@@ -53,7 +54,7 @@ export function MemoryPlayArea(): ReactNode {
 
   return (
     <TouchSurface onPointerDown={handlePointerDown}>
-      <Animated.View style={[styles.shade, shadeStyle]} />
+      <Animated.View style={[styles.veil, veilStyle]} />
       <CompanionBird bounds={layout.companion} />
       <PhaseCue phase={sequence.phase} bounds={layout.speechBubble} />
       <SequenceFlowers layout={layout} sequence={sequence} heardCount={heardCount} />
@@ -81,5 +82,5 @@ export function MemoryPlayArea(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  shade: { ...StyleSheet.absoluteFill, backgroundColor: SHADE_COLOUR, pointerEvents: 'none' },
+  veil: { ...StyleSheet.absoluteFill, backgroundColor: COLOURS.paper, pointerEvents: 'none' },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { memorySprites } from '../../assets/images/memory';
 import { sharedSprites } from '../../assets/images/shared';
 import { Sprite } from '../../components/Sprite';
@@ -19,6 +19,10 @@ interface PhaseCueProps {
   bounds: Rect;
 }
 
+function getVisibilityStyle(isVisible: boolean): ViewStyle {
+  return { opacity: isVisible ? 1 : 0 };
+}
+
 /** The companion's speech bubble: an ear to listen, a hand to play, and a note for a success. */
 export function PhaseCue({ phase, bounds }: PhaseCueProps): ReactNode {
   const { t } = useTranslation();
@@ -28,9 +32,6 @@ export function PhaseCue({ phase, bounds }: PhaseCueProps): ReactNode {
     PICTURE_SIZE * width,
   );
   const { hintHand, musicNote } = sharedSprites;
-  const getVisibility = (isVisible: boolean): { opacity: number } => ({
-    opacity: isVisible ? 1 : 0,
-  });
 
   return (
     <View
@@ -43,15 +44,15 @@ export function PhaseCue({ phase, bounds }: PhaseCueProps): ReactNode {
       <View
         style={[
           getRectStyle(pictureArea),
-          getVisibility(phase === 'listening' || phase === 'replaying'),
+          getVisibilityStyle(phase === 'listening' || phase === 'replaying'),
         ]}
       >
         <Icon name="ear" size={pictureArea.width} colour={TINTS.terracotta.ink} />
       </View>
-      <View style={getVisibility(phase === 'playing')}>
+      <View style={getVisibilityStyle(phase === 'playing')}>
         <Sprite asset={hintHand} bounds={fitRectInside(pictureArea, hintHand.aspectRatio)} />
       </View>
-      <View style={getVisibility(phase === 'completed')}>
+      <View style={getVisibilityStyle(phase === 'completed')}>
         <Sprite asset={musicNote} bounds={fitRectInside(pictureArea, musicNote.aspectRatio)} />
       </View>
     </View>

@@ -4,7 +4,15 @@ import type { SceneFrame } from '../../layout/sceneFrame';
 import type { BirdLayout, MemoryLayout } from './memoryLayout';
 
 export interface SceneryItem {
-  spriteName: 'orchard' | 'canopy' | 'hawthorn' | 'wildRose' | 'whiteBough' | 'pinkBough' | 'lawn';
+  spriteName:
+    | 'orchard'
+    | 'canopy'
+    | 'birdhouse'
+    | 'hawthorn'
+    | 'wildRose'
+    | 'whiteBough'
+    | 'pinkBough'
+    | 'lawn';
   bounds: Rect;
   isMirrored?: boolean;
 }
@@ -50,13 +58,15 @@ function createShrub(bird: BirdLayout, feet: Point, isHawthorn: boolean): Scener
   };
 }
 
+/** `direction` is -1 for the left end of the row and 1 for the right end. */
+function createEndShrub(bird: BirdLayout, direction: number): SceneryItem {
+  const { x, y } = getFeet(bird);
+  const size = bird.bounds.width;
+  return createShrub(bird, { x: x + direction * 1.2 * size, y: y - 0.3 * size }, false);
+}
+
 /** A shrub under each bird, and one more beyond each end of the row. */
 function computeRowHedge(birds: BirdLayout[]): SceneryItem[] {
-  const createEndShrub = (bird: BirdLayout, direction: number): SceneryItem => {
-    const { x, y } = getFeet(bird);
-    const size = bird.bounds.width;
-    return createShrub(bird, { x: x + direction * 1.05 * size, y: y - 0.08 * size }, false);
-  };
   const shrubs = birds.map((bird, index) => createShrub(bird, getFeet(bird), index % 2 === 0));
   return [
     createEndShrub(birds[birds.length - 1], 1),
@@ -81,16 +91,33 @@ function computeZigzagHedge(birds: BirdLayout[], windowWidth: number): SceneryIt
   return [...shrubs.reverse(), ...boughs];
 }
 
-/** The canopy and its birdhouse hang in the corner that the birds leave empty. */
-function computeCanopy(
-  { width: windowWidth, isPortrait }: SceneFrame,
-  birds: BirdLayout[],
-): SceneryItem {
-  const birdBelow = isPortrait ? birds[birds.length - 2] : birds[0];
+/** Blossom hangs from both top corners, and a birdhouse too where the sky is high enough. */
+function computeRowCanopies(windowWidth: number, lowestBird: BirdLayout): SceneryItem[] {
+  const width = 0.46 * windowWidth;
+  const height = width / CANOPY_ASPECT_RATIO;
+  const hasRoomForBirdhouse = lowestBird.artBounds.y > 0.9 * height;
+  const y = hasRoomForBirdhouse ? 0 : -0.14 * height;
+  const bounds = { x: 0, y, width, height };
+  const canopies: SceneryItem[] = [
+    { spriteName: 'canopy', bounds },
+    {
+      spriteName: 'canopy',
+      bounds: { x: windowWidth - 0.8 * width, y: y - 0.06 * height, width, height },
+      isMirrored: true,
+    },
+  ];
+  return hasRoomForBirdhouse ? [{ spriteName: 'birdhouse', bounds }, ...canopies] : canopies;
+}
+
+/** The birdhouse hangs over the right column, which is the shorter one. */
+function computeZigzagCanopy(windowWidth: number, birdBelow: BirdLayout): SceneryItem[] {
   const height = birdBelow.artBounds.y;
   const width = height * CANOPY_ASPECT_RATIO;
-  const x = isPortrait ? windowWidth - 0.84 * width : 0;
-  return { spriteName: 'canopy', bounds: { x, y: 0, width, height }, isMirrored: isPortrait };
+  const bounds = { x: windowWidth - 0.76 * width, y: 0, width, height };
+  return [
+    { spriteName: 'birdhouse', bounds, isMirrored: true },
+    { spriteName: 'canopy', bounds, isMirrored: true },
+  ];
 }
 
 /** Returns the scenery from back to front. */
@@ -99,14 +126,16 @@ export function computeScenery(
   { birds, lawnArea }: MemoryLayout,
 ): SceneryItem[] {
   const { width, height, isPortrait } = frame;
-  const lawnTop = lawnArea.y - 0.3 * lawnArea.height;
+  const lawnTop = lawnArea.y - 0.2 * lawnArea.height;
   const lawn = { x: 0, y: lawnTop, width, height: height - lawnTop };
   return [
     {
       spriteName: 'orchard',
-      bounds: fitRectOver({ x: 0, y: 0, width, height }, 1, { x: 0.5, y: 0.62 }),
+      bounds: fitRectOver({ x: 0, y: 0, width, height }, 1, { x: 0.5, y: 0.36 }),
     },
-    computeCanopy(frame, birds),
+    ...(isPortrait
+      ? computeZigzagCanopy(width, birds[birds.length - 2])
+      : computeRowCanopies(width, birds[0])),
     ...(isPortrait ? computeZigzagHedge(birds, width) : computeRowHedge(birds)),
     { spriteName: 'lawn', bounds: fitRectOver(lawn, LAWN_ASPECT_RATIO, { x: 0.5, y: 0 }) },
   ];

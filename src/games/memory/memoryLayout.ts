@@ -30,8 +30,10 @@ const SPEECH_BUBBLE_ASPECT_RATIO = 120 / 110;
 /** Each bird is this much smaller than the one below it. */
 const SIZE_STEP = 0.035;
 // Fractions of a bird's size.
-const PERCH_HEIGHT = 0.2;
-const MAX_ROW_RISE = 1;
+const BOUGH_HEIGHT = 0.2;
+const LOWEST_SHRUB_HEIGHT = 0.36;
+const MIN_ROW_RISE = 0.22;
+const MAX_ROW_RISE = 0.9;
 const COLUMN_INSET = 0.3;
 
 const LAST_INDEX = PENTATONIC_NOTES.length - 1;
@@ -50,8 +52,8 @@ function createBird(index: number, bounds: Rect, isFacingLeft: boolean): BirdLay
 /** One row that climbs from left to right. */
 function computeRow(area: Rect): BirdLayout[] {
   const columnWidth = area.width / PENTATONIC_NOTES.length;
-  const size = Math.min(columnWidth, area.height / (1 + 2 * PERCH_HEIGHT));
-  const lowestY = area.y + area.height - size * (1 + PERCH_HEIGHT);
+  const size = Math.min(columnWidth, area.height / (1 + LOWEST_SHRUB_HEIGHT + MIN_ROW_RISE));
+  const lowestY = area.y + area.height - size * (1 + LOWEST_SHRUB_HEIGHT);
   const rise = Math.min(lowestY - area.y, size * MAX_ROW_RISE);
   return PENTATONIC_NOTES.map((_, index) => {
     const x = area.x + columnWidth * (index + 0.5) - size / 2;
@@ -62,8 +64,8 @@ function computeRow(area: Rect): BirdLayout[] {
 
 /** Two columns that face each other. Each bird is half a bird above the previous one. */
 function computeZigzag(area: Rect): BirdLayout[] {
-  const size = Math.min(area.width / 2, area.height / (1 + LAST_INDEX / 2 + PERCH_HEIGHT));
-  const lowestY = area.y + area.height - size * (1 + PERCH_HEIGHT);
+  const size = Math.min(area.width / 2, area.height / (1 + LAST_INDEX / 2 + BOUGH_HEIGHT));
+  const lowestY = area.y + area.height - size * (1 + BOUGH_HEIGHT);
   const inset = Math.min((area.width - 2 * size) / 2.5, size * COLUMN_INSET);
   return PENTATONIC_NOTES.map((_, index) => {
     const isRightColumn = index % 2 === 1;
@@ -91,10 +93,10 @@ function computeLawnItems(lawnArea: Rect): Omit<MemoryLayout, 'birds' | 'lawnAre
   const { y, height } = lawnArea;
   const width = Math.min(lawnArea.width - 0.2 * height, 8.4 * height);
   const x = lawnArea.x + (lawnArea.width - width) / 2;
-  const bubbleWidth = 0.68 * height;
+  const bubbleWidth = 0.78 * height;
   const speechBubble = {
     x: x + 0.9 * height,
-    y: y - 0.08 * height,
+    y: y - 0.16 * height,
     width: bubbleWidth,
     height: bubbleWidth / SPEECH_BUBBLE_ASPECT_RATIO,
   };

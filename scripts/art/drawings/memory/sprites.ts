@@ -17,7 +17,8 @@ function defineNoteSprites(note: PentatonicNote): [string, SpriteDefinition][] {
 export const sprites: SpriteDefinitions = {
   orchard: { drawing: 'orchard.svg', scale: 1.05, quality: 84 },
   lawn: { drawing: 'lawn.svg', scale: 1.25, ...FOLIAGE_ENCODING },
-  canopy: { drawing: 'canopy.svg', scale: 1.6, ...FOLIAGE_ENCODING },
+  birdhouse: { drawing: 'canopy.svg', scale: 1.9, parts: ['birdhouse'] },
+  canopy: { drawing: 'canopy.svg', scale: 1.9, parts: ['base'], ...FOLIAGE_ENCODING },
   hawthorn: { drawing: 'hawthorn.svg', scale: 1.7, ...FOLIAGE_ENCODING },
   wildRose: { drawing: 'wildRose.svg', scale: 1.7, ...FOLIAGE_ENCODING },
   whiteBough: { drawing: 'whiteBough.svg', scale: 2.1, ...FOLIAGE_ENCODING },

@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+import { createInMemoryRepository } from '../../../test/createInMemoryRepository';
+import { activate, advanceTime, renderGame } from '../../../test/renderApp';
+
+/** Longer than the introduction and the first sequence, and shorter than the idle replay. */
+const FIRST_TURN_MS = 9000;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  // The first sequence is then do, ré.
+  jest.spyOn(Math, 'random').mockReturnValue(0);
+});
+afterEach(() => jest.spyOn(Math, 'random').mockRestore());
+
+function renderWithoutNarration() {
+  return renderGame('memory', createInMemoryRepository({ settings: { narrationOn: false } }));
+}
+
+it('counts a note that a screen reader activates', async () => {
+  await renderGame('memory');
+  await advanceTime(FIRST_TURN_MS);
+  activate(screen.getByRole('button', { name: 'Oiseau rouge, do' }));
+  expect(screen.getByRole('img', { name: /1 sur 2/ })).toBeTruthy();
+});
+
+it('marks the birds as disabled while the sequence plays', async () => {
+  await renderWithoutNarration();
+  expect(screen.getByRole('button', { name: 'Oiseau bleu, la' })).toBeDisabled();
+});
+
+it('shows the hint hand in the first turn when narration is off', async () => {
+  await renderWithoutNarration();
+  await advanceTime(3000);
+  expect(screen.getByRole('img', { name: /À toi/ })).toBeTruthy();
+  expect(screen.getByTestId('hint-hand', { includeHiddenElements: true })).toBeTruthy();
+});
