@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createInMemoryRepository } from '../../../test/createInMemoryRepository';
 import { activate, advanceTime, renderGame } from '../../../test/renderApp';
+import { DEFAULT_SETTINGS } from '../../storage/storedData';
 
 /** Longer than the introduction and the first sequence, and shorter than the idle replay. */
 const FIRST_TURN_MS = 9000;
@@ -13,7 +14,10 @@ beforeEach(() => {
 afterEach(() => jest.spyOn(Math, 'random').mockRestore());
 
 function renderWithoutNarration() {
-  return renderGame('memory', createInMemoryRepository({ settings: { narrationOn: false } }));
+  return renderGame(
+    'memory',
+    createInMemoryRepository({ settings: { ...DEFAULT_SETTINGS, narrationOn: false } }),
+  );
 }
 
 it('counts a note that a screen reader activates', async () => {
