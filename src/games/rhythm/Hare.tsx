@@ -20,11 +20,10 @@ import { computeLift, type HarePose, type Hop } from './hopMotion';
 import { getLaneSprite } from './laneSprites';
 
 /** In user units of the drawing. */
-const HOP_HEIGHTS: Record<NoteValue, number> = { half: 170, quarter: 115, eighth: 75 };
 const SHADOW_WIDTH = 440;
 const SHADOW_OFFSET_X = -115;
 const SHADOW_SHRINKAGE = 0.3;
-const MUTED_OPACITY = 0.62;
+const MUTED_OPACITY = 0.8;
 const MUTED_EAR_ANGLE = -62;
 
 interface HareProps {
@@ -37,14 +36,14 @@ interface HareProps {
   isMuted?: boolean;
 }
 
-/** A hare that hops on the spot; its parent moves it along. A muted hare pales and lowers its ears. */
+/** A hare that hops on the spot. A muted hare shuts its eyes and lowers its ears. */
 export function Hare({ noteValue, hop, forepaws, scale, isMuted = false }: HareProps): ReactNode {
   const characterIndex = NOTE_VALUES.indexOf(noteValue);
-  const eyelidOpacity = useBlink(characterIndex);
-  const hopHeight = HOP_HEIGHTS[noteValue];
+  const blink = useBlink(characterIndex);
   const pose = useDerivedValue(() => hop.get().pose);
-  const posture = useDerivedValue(() => computePosture(hop.get(), hopHeight));
+  const posture = useDerivedValue(() => computePosture(noteValue, hop.get()));
   const muteProgress = useDerivedValue(() => withTiming(isMuted ? 1 : 0, FADE_TIMING));
+  const eyelidOpacity = useDerivedValue(() => (isMuted ? 1 : blink.get()));
 
   const shadowStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 1 - SHADOW_SHRINKAGE * computeLift(hop.get()) }],

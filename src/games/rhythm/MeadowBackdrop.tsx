@@ -4,6 +4,7 @@ import type { SpriteAsset } from '../../assets/spriteAsset';
 import { Sprite } from '../../components/Sprite';
 import { useSceneFrame } from '../../components/useSceneFrame';
 import { fitRectOver } from '../../layout/fitRect';
+import type { Rect } from '../../layout/geometry';
 import { getLaneSprite } from './laneSprites';
 import { MirroredSprite } from './MirroredSprite';
 import { computeRhythmLayout, type LaneLayout } from './rhythmLayout';
@@ -13,6 +14,8 @@ const HORIZON_OVERLAP_RATIO = 0.07;
 /** Relative to the track's height. */
 const VERGE_HEIGHT_RATIO = 1.65;
 const VERGE_OVERLAP_RATIO = 0.06;
+/** Breaks the symmetry of the mirrored corners. */
+const RIGHT_CORNER_SIZE_RATIO = 0.72;
 
 export function MeadowBackdrop(): ReactNode {
   const frame = useSceneFrame();
@@ -31,11 +34,15 @@ export function MeadowBackdrop(): ReactNode {
         asset={meadow}
         bounds={fitRectOver(meadowArea, meadow.aspectRatio, { x: 0.5, y: 0 })}
       />
-      <CornerPair asset={canopy} width={shortSide * 0.5} edge="top" />
+      <CornerPair asset={canopy} width={shortSide * 0.56} edge="top" />
       {lanes.map((lane, laneIndex) => (
         <Verge key={lane.noteValue} lane={lane} laneIndex={laneIndex} windowWidth={width} />
       ))}
-      <CornerPair asset={foregroundFlowers} width={shortSide * 0.4} edge="bottom" />
+      <CornerPair
+        asset={foregroundFlowers}
+        width={shortSide * (frame.isPortrait ? 0.44 : 0.34)}
+        edge="bottom"
+      />
     </>
   );
 }
@@ -57,7 +64,7 @@ function Verge({ lane: { noteValue, track }, laneIndex, windowWidth }: VergeProp
 
   return Array.from({ length: tileCount }, (_, index) => {
     const Tile = index % 2 === 0 ? Sprite : MirroredSprite;
-    const bounds = { x: firstX + index * tileSpacing, y: track.y - height * 0.9, width, height };
+    const bounds = { x: firstX + index * tileSpacing, y: track.y - height * 0.93, width, height };
     return <Tile key={index} asset={asset} bounds={bounds} />;
   });
 }
@@ -71,12 +78,15 @@ interface CornerPairProps {
 
 function CornerPair({ asset, width, edge }: CornerPairProps): ReactNode {
   const frame = useSceneFrame();
-  const height = width / asset.aspectRatio;
-  const bounds = { x: 0, y: edge === 'top' ? 0 : frame.height - height, width, height };
+  const rightWidth = width * RIGHT_CORNER_SIZE_RATIO;
+  const getBounds = (x: number, spriteWidth: number): Rect => {
+    const height = spriteWidth / asset.aspectRatio;
+    return { x, y: edge === 'top' ? 0 : frame.height - height, width: spriteWidth, height };
+  };
   return (
     <>
-      <Sprite asset={asset} bounds={bounds} />
-      <MirroredSprite asset={asset} bounds={{ ...bounds, x: frame.width - width }} />
+      <Sprite asset={asset} bounds={getBounds(0, width)} />
+      <MirroredSprite asset={asset} bounds={getBounds(frame.width - rightWidth, rightWidth)} />
     </>
   );
 }

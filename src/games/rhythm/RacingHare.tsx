@@ -1,20 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import { rhythmSprites } from '../../assets/images/rhythm';
 import { Sprite } from '../../components/Sprite';
 import { TouchTarget } from '../../components/TouchTarget';
 import { createCentredRect, type Point, type Rect } from '../../layout/geometry';
 import { Hare } from './Hare';
+import { computePosture } from './hareDrawing';
 import type { Hop } from './hopMotion';
 import { Reveal } from './Reveal';
 import type { LaneLayout } from './rhythmLayout';
 
 /** Relative to the forepaws, in user units of the hare's drawing. */
 const GLOW = { x: -90, y: -250, size: 760 };
-const MUTE_BADGE = { x: -190, y: -110 };
+const MUTE_BADGE = { x: -270, y: -330 };
 /** Relative to the track's height. */
-const MUTE_BADGE_SIZE_RATIO = 0.8;
+const MUTE_BADGE_SIZE_RATIO = 0.7;
 const MIN_MUTE_BADGE_SIZE = 32;
 
 interface RacingHareProps {
@@ -40,6 +42,11 @@ export function RacingHare({
   const { noteValue, hare, start, hareScale, runLength, track } = lane;
   const runStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: raceHop.get().runProgress * runLength }],
+  }));
+  const muteBadgeStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: isMuted ? computePosture(noteValue, visibleHop.get()).offsetY * hareScale : 0 },
+    ],
   }));
 
   const forepaws = { x: start.x - hare.x, y: start.y - hare.y };
@@ -70,9 +77,11 @@ export function RacingHare({
         scale={hareScale}
         isMuted={isMuted}
       />
-      <Reveal bounds={createSquare(MUTE_BADGE, muteBadgeSize)} isVisible={isMuted}>
-        <Sprite asset={rhythmSprites.muteBadge} />
-      </Reveal>
+      <Animated.View style={[StyleSheet.absoluteFill, muteBadgeStyle]}>
+        <Reveal bounds={createSquare(MUTE_BADGE, muteBadgeSize)} isVisible={isMuted}>
+          <Sprite asset={rhythmSprites.muteBadge} />
+        </Reveal>
+      </Animated.View>
     </TouchTarget>
   );
 }

@@ -3,19 +3,19 @@ import type { NoteValue } from '../../music/noteValues';
 import { getHopCount } from './hopMotion';
 import type { LaneLayout } from './rhythmLayout';
 
-const FOOTPRINT_ASPECT_RATIO = 4 / 3;
+const FOOTPRINT_ASPECT_RATIO = 7 / 6;
 /** Relative to the track's height. */
 const FOOTPRINT_WIDTH_RATIOS: Record<NoteValue, number> = {
   half: 0.7,
   quarter: 0.54,
   eighth: 0.44,
 };
-const FOOTPRINT_DEPTH_RATIO = 0.65;
+const FOOTPRINT_DEPTH_RATIO = 0.64;
 /** Relative to the preferred width. Footprints that one row would shrink further take two rows. */
 const MIN_WIDTH_RATIO = 0.75;
 /** Relative to one hop, for footprints in one row and in two. */
-const MAX_SINGLE_ROW_WIDTH_RATIO = 0.92;
-const MAX_DOUBLE_ROW_WIDTH_RATIO = 1.7;
+const MAX_SINGLE_ROW_WIDTH_RATIO = 0.82;
+const MAX_DOUBLE_ROW_WIDTH_RATIO = 1.55;
 
 /** Returns one footprint per hop, ending where the hop lands. */
 export function computeFootprints({ noteValue, track, start, runLength }: LaneLayout): Rect[] {

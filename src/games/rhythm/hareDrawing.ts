@@ -29,15 +29,16 @@ const CROUCHING: Posture = { offsetY: 91, bodyAngle: 0, earAngle: -16 };
 const TAKE_OFF: Posture = { offsetY: -10, bodyAngle: -14, earAngle: -44 };
 const LANDING: Posture = { offsetY: 56, bodyAngle: 8, earAngle: -14 };
 
-/** `hopHeight` is in user units. */
-export function computePosture(hop: Hop, hopHeight: number): Posture {
+const HOP_HEIGHTS: Record<NoteValue, number> = { half: 170, quarter: 115, eighth: 75 };
+
+export function computePosture(noteValue: NoteValue, hop: Hop): Posture {
   'worklet';
   if (hop.pose === 'sit') return SITTING;
   if (hop.pose === 'crouch') return CROUCHING;
   const interpolate = (name: keyof Posture): number =>
     TAKE_OFF[name] + (LANDING[name] - TAKE_OFF[name]) * hop.flightProgress;
   return {
-    offsetY: interpolate('offsetY') - hopHeight * computeLift(hop),
+    offsetY: interpolate('offsetY') - HOP_HEIGHTS[noteValue] * computeLift(hop),
     bodyAngle: interpolate('bodyAngle'),
     earAngle: interpolate('earAngle'),
   };

@@ -9,7 +9,7 @@ import { computeHop } from './hopMotion';
 export interface LaneLayout {
   noteValue: NoteValue;
   /** The sandy path, which continues past the window's right edge. */
-  track: Rect;
+  track: Omit<Rect, 'width'>;
   /** The height of the grass behind the track. */
   vergeHeight: number;
   /** Where the hare's forepaws stand before the race. */
@@ -35,42 +35,62 @@ export type RhythmTarget = 'startFlag' | NoteValue;
 const MARGIN = 8;
 const FLAG_ASPECT_RATIO = 3 / 4;
 const BOTTOM_ANCHOR = { x: 0.5, y: 1 };
-const LANE_HEIGHT_RATIOS: Record<NoteValue, number> = { half: 0.41, quarter: 0.31, eighth: 0.28 };
-const TRACK_HEIGHT_RATIO = 0.112;
 /** The hare stands on the far half of its track, and its footprints stay visible in front of it. */
-const GROUND_DEPTH_RATIO = 0.36;
-/** Limits of the largest hare's scale, per point of the lanes' height and width. */
-const HARE_SCALE_PER_HEIGHT = { portrait: 0.00062, landscape: 0.00077 };
-const HARE_SCALE_PER_WIDTH = 0.00072;
+const GROUND_DEPTH_RATIO = 0.34;
+const MAX_HARE_SCALE_PER_WIDTH = 0.00072;
 
-function computeLanes(frame: SceneFrame, area: Rect, trackX: number): LaneLayout[] {
-  const largestScale = Math.min(
-    area.height * HARE_SCALE_PER_HEIGHT[frame.isPortrait ? 'portrait' : 'landscape'],
-    area.width * HARE_SCALE_PER_WIDTH,
-  );
+/** Heights and the hare's scale are relative to the height of the three lanes together. */
+interface LaneProportions {
+  laneHeights: Record<NoteValue, number>;
+  trackHeight: number;
+  largestHareScale: number;
+  /** How far right each lane is of the one behind, in units of the largest hare's drawing. */
+  laneOffset: number;
+}
+
+const PORTRAIT_PROPORTIONS: LaneProportions = {
+  laneHeights: { half: 0.37, quarter: 0.345, eighth: 0.285 },
+  trackHeight: 0.106,
+  largestHareScale: 0.00058,
+  laneOffset: 0,
+};
+
+/** The hares are taller than their lanes. The offset keeps their ears off the lane behind's hare. */
+const LANDSCAPE_PROPORTIONS: LaneProportions = {
+  laneHeights: { half: 0.44, quarter: 0.29, eighth: 0.27 },
+  trackHeight: 0.116,
+  largestHareScale: 0.00079,
+  laneOffset: 170,
+};
+
+function computeLanes(area: Rect, trackX: number, proportions: LaneProportions): LaneLayout[] {
   const { forepaws, tailX, noseX } = HARE_DRAWING;
-  const startX = area.x + (forepaws.x - tailX) * largestScale;
-  const finishX = area.x + area.width - (noseX - forepaws.x) * largestScale;
-  const trackHeight = area.height * TRACK_HEIGHT_RATIO;
+  const largestScale = Math.min(
+    area.height * proportions.largestHareScale,
+    area.width * MAX_HARE_SCALE_PER_WIDTH,
+  );
+  const laneOffset = proportions.laneOffset * largestScale;
+  const runLength = area.width - (noseX - tailX) * largestScale - 2 * laneOffset;
+  const trackHeight = area.height * proportions.trackHeight;
 
-  let laneY = area.y;
-  return NOTE_VALUES.map((noteValue) => {
-    const y = laneY;
-    const height = area.height * LANE_HEIGHT_RATIOS[noteValue];
-    laneY += height;
-    const trackY = laneY - trackHeight;
+  let laneBottom = area.y;
+  return NOTE_VALUES.map((noteValue, laneIndex) => {
+    const height = area.height * proportions.laneHeights[noteValue];
+    laneBottom += height;
+    const trackY = laneBottom - trackHeight;
+    const startX = area.x + (forepaws.x - tailX) * largestScale + laneIndex * laneOffset;
     const hareScale = largestScale * HARE_SIZE_RATIOS[noteValue];
     const hareWidth = Math.max((noseX - tailX) * hareScale, MIN_TARGET_SIZE);
     const hareX = startX + (noseX - forepaws.x) * hareScale - hareWidth;
     return {
       noteValue,
-      track: { x: trackX, y: trackY, width: frame.width - trackX, height: trackHeight },
+      track: { x: trackX + laneIndex * laneOffset, y: trackY, height: trackHeight },
       vergeHeight: height - trackHeight,
       start: { x: startX, y: trackY + trackHeight * GROUND_DEPTH_RATIO },
-      runLength: finishX - startX,
+      runLength,
       hareScale,
-      hare: { x: hareX, y, width: hareWidth, height },
-      signCentreX: area.x + area.width / 2,
+      hare: { x: hareX, y: laneBottom - height, width: hareWidth, height },
+      signCentreX: area.x + area.width / 2 + (laneIndex - 1) * laneOffset,
     };
   });
 }
@@ -78,14 +98,14 @@ function computeLanes(frame: SceneFrame, area: Rect, trackX: number): LaneLayout
 /** The flag and the bird stand side by side, below the lanes. */
 function computePortraitLayout(frame: SceneFrame): RhythmLayout {
   const { x, y, width, height } = frame.playArea;
-  const footerHeight = height * 0.23;
+  const footerHeight = height * 0.22;
   const laneArea = { x: x + MARGIN / 2, y, width: width - MARGIN, height: height - footerHeight };
   const footerY = y + laneArea.height;
   const flagArea = { x: x + width * 0.42, y: footerY, width: width * 0.34, height: footerHeight };
   const companionSize = footerHeight * 0.62;
   const companionCentre = { x: x + width * 0.33, y: y + height - companionSize * 0.55 };
   return {
-    lanes: computeLanes(frame, laneArea, -width * 0.25),
+    lanes: computeLanes(laneArea, -width * 0.25, PORTRAIT_PROPORTIONS),
     startFlag: fitRectInside(flagArea, FLAG_ASPECT_RATIO, BOTTOM_ANCHOR),
     companion: createCentredRect(companionCentre, companionSize),
   };
@@ -96,12 +116,12 @@ function computeLandscapeLayout(frame: SceneFrame): RhythmLayout {
   const { x, y, width, height } = frame.playArea;
   const columnWidth = clamp(width * 0.16, MIN_TARGET_SIZE, height * 0.42);
   const laneX = x + columnWidth + 2 * MARGIN;
-  const laneArea = { x: laneX, y, width: x + width - MARGIN - laneX, height: height - MARGIN };
+  const laneArea = { x: laneX, y, width: x + width - MARGIN - laneX, height };
   const flagArea = { x: x + MARGIN / 2, y, width: columnWidth, height: height * 0.62 };
   const companionSize = columnWidth * 0.72;
   const companionCentre = { x: x + columnWidth * 0.56, y: y + height * 0.8 };
   return {
-    lanes: computeLanes(frame, laneArea, laneX - 2 * MARGIN),
+    lanes: computeLanes(laneArea, laneX - 2 * MARGIN, LANDSCAPE_PROPORTIONS),
     startFlag: fitRectInside(flagArea, FLAG_ASPECT_RATIO, BOTTOM_ANCHOR),
     companion: createCentredRect(companionCentre, companionSize),
   };

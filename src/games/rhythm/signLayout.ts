@@ -24,7 +24,7 @@ const COUNT_FONT_SIZE = 60;
 
 /** Keeps the word at 15 pt or more. */
 const MIN_SCALE = 15 / WORD_FONT_SIZE;
-const SCALE_PER_TRACK_HEIGHT = 0.008;
+const SCALE_PER_TRACK_HEIGHT = 0.007;
 
 /** The sign stands on the verge. Where the verge is shallow, the track hides its legs. */
 export function computeSignLayout({ track, vergeHeight, signCentreX }: LaneLayout): SignLayout {
