@@ -23,7 +23,6 @@ import { getLaneSprite } from './laneSprites';
 const SHADOW_WIDTH = 440;
 const SHADOW_OFFSET_X = -115;
 const SHADOW_SHRINKAGE = 0.3;
-const MUTED_OPACITY = 0.8;
 const MUTED_EAR_ANGLE = -62;
 
 interface HareProps {
@@ -49,7 +48,6 @@ export function Hare({ noteValue, hop, forepaws, scale, isMuted = false }: HareP
     transform: [{ scale: 1 - SHADOW_SHRINKAGE * computeLift(hop.get()) }],
   }));
   const bodyStyle = useAnimatedStyle(() => ({
-    opacity: 1 + (MUTED_OPACITY - 1) * muteProgress.get(),
     transform: [
       { translateY: posture.get().offsetY * scale },
       { rotate: `${posture.get().bodyAngle}deg` },
@@ -72,9 +70,7 @@ export function Hare({ noteValue, hop, forepaws, scale, isMuted = false }: HareP
       <Animated.View style={[getRectStyle(shadowBounds), shadowStyle]}>
         <Sprite asset={sharedSprites.shadow} />
       </Animated.View>
-      {/* Without offscreen compositing, Android shows the body through a translucent head. */}
       <Animated.View
-        needsOffscreenAlphaCompositing={isMuted}
         style={[getRectStyle(getHareDrawingBounds(forepaws, scale)), styles.body, bodyStyle]}
       >
         <Breathing characterIndex={characterIndex}>

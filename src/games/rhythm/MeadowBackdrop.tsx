@@ -40,7 +40,7 @@ export function MeadowBackdrop(): ReactNode {
       ))}
       <CornerPair
         asset={foregroundFlowers}
-        width={shortSide * (frame.isPortrait ? 0.44 : 0.34)}
+        width={shortSide * (frame.isPortrait ? 0.4 : 0.3)}
         edge="bottom"
       />
     </>

@@ -13,11 +13,11 @@ import { Reveal } from './Reveal';
 import type { LaneLayout } from './rhythmLayout';
 
 /** Relative to the forepaws, in user units of the hare's drawing. */
-const GLOW = { x: -90, y: -250, size: 760 };
+const GLOW = { x: -90, y: -220, size: 680 };
 const MUTE_BADGE = { x: -270, y: -330 };
 /** Relative to the track's height. */
-const MUTE_BADGE_SIZE_RATIO = 0.7;
-const MIN_MUTE_BADGE_SIZE = 32;
+const MUTE_BADGE_SIZE_RATIO = 0.8;
+const MIN_MUTE_BADGE_SIZE = 34;
 
 interface RacingHareProps {
   lane: LaneLayout;

@@ -3,36 +3,32 @@ import type { NoteValue } from '../../music/noteValues';
 import { getHopCount } from './hopMotion';
 import type { LaneLayout } from './rhythmLayout';
 
-const FOOTPRINT_ASPECT_RATIO = 7 / 6;
-/** Relative to the track's height. */
-const FOOTPRINT_WIDTH_RATIOS: Record<NoteValue, number> = {
-  half: 0.7,
-  quarter: 0.54,
-  eighth: 0.44,
+const ASPECT_RATIO = 7 / 6;
+/** Relative to the track's height. A footprint that one row would make narrower takes two rows. */
+const MIN_SINGLE_ROW_WIDTH = 0.3;
+const MAX_SINGLE_ROW_WIDTHS: Record<NoteValue, number> = {
+  half: 0.62,
+  quarter: 0.48,
+  eighth: 0.38,
 };
-const FOOTPRINT_DEPTH_RATIO = 0.64;
-/** Relative to the preferred width. Footprints that one row would shrink further take two rows. */
-const MIN_WIDTH_RATIO = 0.75;
-/** Relative to one hop, for footprints in one row and in two. */
-const MAX_SINGLE_ROW_WIDTH_RATIO = 0.82;
-const MAX_DOUBLE_ROW_WIDTH_RATIO = 1.55;
+const MAX_DOUBLE_ROW_WIDTH = 0.36;
+const CENTRE_DEPTH = 0.64;
+/** The fraction of the distance between two footprints of a row that one may fill. */
+const FILL_RATIO = 0.8;
 
 /** Returns one footprint per hop, ending where the hop lands. */
 export function computeFootprints({ noteValue, track, start, runLength }: LaneLayout): Rect[] {
   const hopCount = getHopCount(noteValue);
   const hopLength = runLength / hopCount;
-  const preferredWidth = track.height * FOOTPRINT_WIDTH_RATIOS[noteValue];
-  const singleRowWidth = Math.min(preferredWidth, hopLength * MAX_SINGLE_ROW_WIDTH_RATIO);
-  const isStaggered = singleRowWidth < preferredWidth * MIN_WIDTH_RATIO;
-  const width = isStaggered
-    ? Math.min(preferredWidth * MIN_WIDTH_RATIO, hopLength * MAX_DOUBLE_ROW_WIDTH_RATIO)
-    : singleRowWidth;
-  const height = width / FOOTPRINT_ASPECT_RATIO;
-  const centreY = track.y + track.height * FOOTPRINT_DEPTH_RATIO;
+  const rowCount = hopLength * FILL_RATIO < track.height * MIN_SINGLE_ROW_WIDTH ? 2 : 1;
+  const maxWidth = rowCount === 1 ? MAX_SINGLE_ROW_WIDTHS[noteValue] : MAX_DOUBLE_ROW_WIDTH;
+  const width = Math.min(track.height * maxWidth, hopLength * rowCount * FILL_RATIO);
+  const height = width / ASPECT_RATIO;
+  const top = track.y + track.height * CENTRE_DEPTH - (rowCount * height) / 2;
 
   return Array.from({ length: hopCount }, (_, index) => ({
     x: start.x + (index + 1) * hopLength - width,
-    y: centreY - height * (isStaggered ? index % 2 : 0.5),
+    y: top + (index % rowCount) * height,
     width,
     height,
   }));

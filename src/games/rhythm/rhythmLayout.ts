@@ -1,5 +1,5 @@
 import { fitRectInside } from '../../layout/fitRect';
-import { clamp, createCentredRect, type Point, type Rect } from '../../layout/geometry';
+import { createCentredRect, type Point, type Rect } from '../../layout/geometry';
 import type { SceneFrame } from '../../layout/sceneFrame';
 import { findNearestTarget, MIN_TARGET_SIZE } from '../../layout/touchTargets';
 import { NOTE_VALUES, RACE_DURATION_MS, type NoteValue } from '../../music/noteValues';
@@ -37,13 +37,14 @@ const FLAG_ASPECT_RATIO = 3 / 4;
 const BOTTOM_ANCHOR = { x: 0.5, y: 1 };
 /** The hare stands on the far half of its track, and its footprints stay visible in front of it. */
 const GROUND_DEPTH_RATIO = 0.34;
-const MAX_HARE_SCALE_PER_WIDTH = 0.00072;
 
 /** Heights and the hare's scale are relative to the height of the three lanes together. */
 interface LaneProportions {
   laneHeights: Record<NoteValue, number>;
   trackHeight: number;
   largestHareScale: number;
+  /** Relative to the lanes' width, so that a narrow window leaves room to run. */
+  maxHareScale: number;
   /** How far right each lane is of the one behind, in units of the largest hare's drawing. */
   laneOffset: number;
 }
@@ -52,22 +53,24 @@ const PORTRAIT_PROPORTIONS: LaneProportions = {
   laneHeights: { half: 0.37, quarter: 0.345, eighth: 0.285 },
   trackHeight: 0.106,
   largestHareScale: 0.00058,
+  maxHareScale: 0.00072,
   laneOffset: 0,
 };
 
-/** The hares are taller than their lanes. The offset keeps their ears off the lane behind's hare. */
+/** The hares are taller than their lanes. The offset keeps their ears from covering each other. */
 const LANDSCAPE_PROPORTIONS: LaneProportions = {
   laneHeights: { half: 0.44, quarter: 0.29, eighth: 0.27 },
   trackHeight: 0.116,
   largestHareScale: 0.00079,
-  laneOffset: 170,
+  maxHareScale: 0.00046,
+  laneOffset: 150,
 };
 
 function computeLanes(area: Rect, trackX: number, proportions: LaneProportions): LaneLayout[] {
   const { forepaws, tailX, noseX } = HARE_DRAWING;
   const largestScale = Math.min(
     area.height * proportions.largestHareScale,
-    area.width * MAX_HARE_SCALE_PER_WIDTH,
+    area.width * proportions.maxHareScale,
   );
   const laneOffset = proportions.laneOffset * largestScale;
   const runLength = area.width - (noseX - tailX) * largestScale - 2 * laneOffset;
@@ -114,12 +117,12 @@ function computePortraitLayout(frame: SceneFrame): RhythmLayout {
 /** The flag stands behind the bird, left of the lanes. */
 function computeLandscapeLayout(frame: SceneFrame): RhythmLayout {
   const { x, y, width, height } = frame.playArea;
-  const columnWidth = clamp(width * 0.16, MIN_TARGET_SIZE, height * 0.42);
+  const columnWidth = Math.min(width * 0.15, height * 0.42);
   const laneX = x + columnWidth + 2 * MARGIN;
-  const laneArea = { x: laneX, y, width: x + width - MARGIN - laneX, height };
-  const flagArea = { x: x + MARGIN / 2, y, width: columnWidth, height: height * 0.62 };
+  const laneArea = { x: laneX, y, width: x + width - MARGIN - laneX, height: height - MARGIN / 2 };
+  const flagArea = { x: x + MARGIN, y, width: columnWidth, height: height * 0.56 };
   const companionSize = columnWidth * 0.72;
-  const companionCentre = { x: x + columnWidth * 0.56, y: y + height * 0.8 };
+  const companionCentre = { x: x + columnWidth * 0.68, y: y + height * 0.73 };
   return {
     lanes: computeLanes(laneArea, laneX - 2 * MARGIN, LANDSCAPE_PROPORTIONS),
     startFlag: fitRectInside(flagArea, FLAG_ASPECT_RATIO, BOTTOM_ANCHOR),

@@ -17,8 +17,6 @@ export function useExplanation(isFinished: boolean, hasToggledLane: boolean): Ex
     const cancel = playExplanation(narrator, { onProgress: setProgress, onEnd: handleEnd });
     return () => {
       cancel();
-      // Starting a race silences the narrator, which can advance the explanation by one line.
-      narrator.stop();
       setProgress(NO_PROGRESS);
     };
   }, [narrator, isFinished]);

@@ -39,6 +39,10 @@ export function useRace(): Race {
 
   useDeclareSceneMode(phase === 'running' ? 'performing' : 'free');
   useEffect(() => () => player.stop(), [player]);
+  // In an effect, after the explanation's cleanup: silence would otherwise start its next line.
+  useEffect(() => {
+    if (phase === 'running') narrator.stop();
+  }, [narrator, phase]);
 
   return {
     phase,
@@ -54,7 +58,6 @@ export function useRace(): Race {
       player.start({ onPositionChange: raceClock.runFrom, onFinish: () => setPhase('finished') });
       conceptNamer.cancel();
       setPhase('running');
-      narrator.stop();
     },
     toggleLane(noteValue) {
       player.toggleLane(noteValue);

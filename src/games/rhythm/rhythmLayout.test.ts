@@ -1,0 +1,62 @@
+import { findLayoutViolations } from '../../../test/findLayoutViolations';
+import { WINDOW_SIZES } from '../../../test/windowSizes';
+import { rhythmSprites } from '../../assets/images/rhythm';
+import { getCentre, type Rect } from '../../layout/geometry';
+import { computeSceneFrame } from '../../layout/sceneFrame';
+import { RACE_DURATION_MS } from '../../music/noteValues';
+import { computeFootprints } from './footprintLayout';
+import { BEFORE_RUN_TIME_MS } from './hopMotion';
+import { computeRhythmLayout, findRhythmTarget, getHareBounds } from './rhythmLayout';
+import { computeSignLayout } from './signLayout';
+
+function isSeparate(first: Rect, second: Rect): boolean {
+  return first.x + first.width < second.x || Math.abs(first.y - second.y) > first.height - 0.01;
+}
+
+describe.each(WINDOW_SIZES)('the rhythm layout at $name', (windowSize) => {
+  const frame = computeSceneFrame(windowSize, windowSize.insets);
+  const layout = computeRhythmLayout(frame);
+
+  it.each([BEFORE_RUN_TIME_MS, 5000, RACE_DURATION_MS])('has valid targets at %d ms', (timeMs) => {
+    const hares = layout.lanes.map((lane) => [lane.noteValue, getHareBounds(lane, timeMs)]);
+    const targets = { startFlag: layout.startFlag, ...Object.fromEntries(hares) };
+
+    expect(findLayoutViolations(frame, targets)).toEqual([]);
+  });
+
+  it('finds a running hare where it is, and not where it started', () => {
+    const [lane] = layout.lanes;
+    const timeMs = 10_000;
+
+    expect(findRhythmTarget(layout, getCentre(getHareBounds(lane, timeMs)), timeMs)).toBe('half');
+    expect(findRhythmTarget(layout, getCentre(lane.hare), timeMs)).toBeUndefined();
+  });
+
+  it('leaves 8, 16 and 32 footprints', () => {
+    expect(layout.lanes.map((lane) => computeFootprints(lane).length)).toEqual([8, 16, 32]);
+  });
+
+  it('keeps the footprints apart, so that they can be counted', () => {
+    for (const footprints of layout.lanes.map(computeFootprints)) {
+      const overlappingFootprints = footprints.filter((footprint, index) =>
+        footprints.slice(index + 1).some((other) => !isSeparate(footprint, other)),
+      );
+
+      expect(overlappingFootprints).toEqual([]);
+    }
+  });
+
+  it('extends the two halves of each track past the right edge', () => {
+    for (const { track } of layout.lanes) {
+      const trackWidth = 2 * track.height * rhythmSprites.track.aspectRatio;
+
+      expect(track.x + trackWidth).toBeGreaterThan(frame.width);
+    }
+  });
+
+  it('writes each note value at 15 pt or more', () => {
+    for (const lane of layout.lanes) {
+      expect(computeSignLayout(lane).wordFontSize).toBeGreaterThanOrEqual(15);
+    }
+  });
+});
