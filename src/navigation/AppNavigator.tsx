@@ -11,6 +11,7 @@ import { AboutScreen } from '../screens/About/AboutScreen';
 import { BedtimeScreen } from '../screens/Bedtime/BedtimeScreen';
 import { ChildPickerScreen } from '../screens/ChildPicker/ChildPickerScreen';
 import { ForestMapScreen } from '../screens/ForestMap/ForestMapScreen';
+import { ShownLeavesProvider } from '../screens/ForestMap/ShownLeavesContext';
 import { GameScreen } from '../screens/Game/GameScreen';
 import { LaunchScreen } from '../screens/Launch/LaunchScreen';
 import { ParentalGateScreen } from '../screens/ParentalGate/ParentalGateScreen';
@@ -58,30 +59,32 @@ export function AppNavigator(): ReactNode {
   return (
     <LastGameContext value={lastGameId}>
       <StatusBar style="dark" hidden={!PARENT_ROUTES.includes(routeName)} />
-      <NavigationContainer
-        ref={navigation}
-        theme={NAVIGATION_THEME}
-        documentTitle={{ formatter: () => t('common.appName') }}
-        onStateChange={handleStateChange}
-      >
-        <Stack.Navigator
-          initialRouteName={initialRoute.name}
-          screenOptions={SCREEN_OPTIONS}
-          screenLayout={renderScreenLayout}
+      <ShownLeavesProvider>
+        <NavigationContainer
+          ref={navigation}
+          theme={NAVIGATION_THEME}
+          documentTitle={{ formatter: () => t('common.appName') }}
+          onStateChange={handleStateChange}
         >
-          <Stack.Screen name="Launch" component={LaunchScreen} />
-          <Stack.Screen name="ChildPicker" component={ChildPickerScreen} />
-          <Stack.Screen name="ForestMap" component={ForestMapScreen} />
-          <Stack.Screen name="Game" component={GameScreen} />
-          <Stack.Screen name="Bedtime" component={BedtimeScreen} />
-          <Stack.Screen name="ParentalGate" component={ParentalGateScreen} />
-          <Stack.Screen name="ParentArea" component={ParentAreaScreen} />
-          <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
-          <Stack.Screen name="ProfileProgress" component={ProfileProgressScreen} />
-          <Stack.Screen name="ParentGuide" component={ParentGuideScreen} />
-          <Stack.Screen name="About" component={AboutScreen} />
-        </Stack.Navigator>
-      </NavigationContainer>
+          <Stack.Navigator
+            initialRouteName={initialRoute.name}
+            screenOptions={SCREEN_OPTIONS}
+            screenLayout={renderScreenLayout}
+          >
+            <Stack.Screen name="Launch" component={LaunchScreen} />
+            <Stack.Screen name="ChildPicker" component={ChildPickerScreen} />
+            <Stack.Screen name="ForestMap" component={ForestMapScreen} />
+            <Stack.Screen name="Game" component={GameScreen} />
+            <Stack.Screen name="Bedtime" component={BedtimeScreen} />
+            <Stack.Screen name="ParentalGate" component={ParentalGateScreen} />
+            <Stack.Screen name="ParentArea" component={ParentAreaScreen} />
+            <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+            <Stack.Screen name="ProfileProgress" component={ProfileProgressScreen} />
+            <Stack.Screen name="ParentGuide" component={ParentGuideScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </ShownLeavesProvider>
     </LastGameContext>
   );
 }

@@ -14,8 +14,15 @@ export interface SnapScroll extends Omit<DragListener, 'onTap'> {
   restorePosition(): void;
 }
 
-/** Controls a `SnapScrollView`. `snapOffsets` ascends, and its last entry is the maximum offset. */
-export function useSnapScroll(snapOffsets: readonly number[], initialIndex: number): SnapScroll {
+/**
+ * Controls a `SnapScrollView`. `snapOffsets` ascends, and its last entry is the maximum offset.
+ * `onSnap` receives the position towards which a released drag settles.
+ */
+export function useSnapScroll(
+  snapOffsets: readonly number[],
+  initialIndex: number,
+  onSnap?: (snapIndex: number) => void,
+): SnapScroll {
   const scrollViewRef = useRef<Animated.ScrollView>(null);
   const offset = useSharedValue(snapOffsets[initialIndex]);
   const snapIndexRef = useRef(initialIndex);
@@ -45,7 +52,9 @@ export function useSnapScroll(snapOffsets: readonly number[], initialIndex: numb
       scrollTo(dragRef.current.endOffset, false);
     },
     onDragEnd(velocity) {
-      scrollToIndex(findSnapIndex(snapOffsets, { ...dragRef.current, velocity: -velocity }));
+      const snapIndex = findSnapIndex(snapOffsets, { ...dragRef.current, velocity: -velocity });
+      scrollToIndex(snapIndex);
+      onSnap?.(snapIndex);
     },
   };
 }

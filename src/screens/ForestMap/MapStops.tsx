@@ -8,6 +8,7 @@ import { useLastGameId } from '../../navigation/LastGameContext';
 import { CompletionLeaf } from './CompletionLeaf';
 import type { StopLayout } from './mapLayout';
 import { isInRange, type MountedRange } from './parallax';
+import { usePreviousLeaves } from './ShownLeavesContext';
 import { StopArt } from './StopArt';
 
 interface MapStopsProps {
@@ -21,11 +22,13 @@ interface MapStopsProps {
 export function MapStops({ stops, range, pressedIndex, onSelect }: MapStopsProps): ReactNode {
   const { t } = useTranslation();
   const visitedGameIds = useVisitedGameIds();
+  const previousLeaves = usePreviousLeaves(visitedGameIds);
   const lastGameId = useLastGameId();
 
   return stops.map((stop, index) => {
     const name = t(`forest.stops.${stop.gameId}`);
     const isVisited = visitedGameIds.includes(stop.gameId);
+    const isLeafNew = stop.gameId === lastGameId && !previousLeaves.includes(stop.gameId);
     return (
       <TouchTarget
         key={stop.gameId}
@@ -36,7 +39,7 @@ export function MapStops({ stops, range, pressedIndex, onSelect }: MapStopsProps
       >
         <PressFeedback targetIndex={index} pressedIndex={pressedIndex}>
           {isInRange(stop.bounds, range) && <StopArt stop={stop} />}
-          {isVisited && <CompletionLeaf stop={stop} isNew={stop.gameId === lastGameId} />}
+          {isVisited && <CompletionLeaf stop={stop} isNew={isLeafNew} />}
         </PressFeedback>
       </TouchTarget>
     );

@@ -8,7 +8,8 @@ import { GAME_IDS } from '../../games/gameIds';
 import { useHintGesture } from '../../guidance/GuidanceContext';
 import { useLastGameId } from '../../navigation/LastGameContext';
 import { useChildNavigation } from '../../navigation/useChildNavigation';
-import { BIRD_START_X, computeMapLayout, getBirdX } from './mapLayout';
+import type { VisibleRange } from './birdWalk';
+import { computeMapLayout, getBirdWaitingX, getBirdX } from './mapLayout';
 import { MapStops } from './MapStops';
 import { BackScenery, FrontScenery, PathScenery } from './Scenery';
 import { useBirdWalk } from './useBirdWalk';
@@ -24,20 +25,25 @@ export function Panorama(): ReactNode {
   const lastGameId = useLastGameId();
   const initialIndex = lastGameId ? GAME_IDS.indexOf(lastGameId) : 0;
 
-  const scroll = useSnapScroll(snapOffsets, initialIndex);
+  const getVisibleRange = (scrollOffset: number): VisibleRange => ({
+    left: scrollOffset / scale,
+    right: (scrollOffset + frame.width) / scale,
+  });
+  const { motion, walkToStop, followScroll } = useBirdWalk(
+    lastGameId ? getBirdX(initialIndex) : getBirdWaitingX(initialIndex),
+    (stopIndex) => openGame(GAME_IDS[stopIndex]),
+  );
+  const scroll = useSnapScroll(snapOffsets, initialIndex, (stopIndex) =>
+    followScroll(stopIndex, getVisibleRange(snapOffsets[stopIndex])),
+  );
   const { offset } = scroll;
   const range = useMountedRange(offset, snapOffsets[initialIndex], scale);
   const pressedIndex = useSharedValue<number | null>(null);
-  const { motion, walkToStop } = useBirdWalk(
-    lastGameId ? getBirdX(initialIndex) : BIRD_START_X,
-    (stopIndex) => openGame(GAME_IDS[stopIndex]),
-  );
   useHintGesture(() => [[findHintPoint(stops, offset.get(), frame)]]);
 
   const selectStop = (stopIndex: number): void => {
     if (!canNavigate()) return;
-    const left = offset.get() / scale;
-    walkToStop(stopIndex, { left, right: left + frame.width / scale });
+    walkToStop(stopIndex, getVisibleRange(offset.get()));
     scroll.scrollToIndex(stopIndex);
   };
 

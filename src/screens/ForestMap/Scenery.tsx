@@ -86,10 +86,13 @@ export function PathScenery({ layout, range }: Omit<SceneryProps, 'offset'>): Re
 
 /** Goes in front of the scroll view, along the top and bottom edges of the window. */
 export function FrontScenery(props: SceneryProps): ReactNode {
+  const { foregroundTop } = props.layout;
   return (
     <>
       <ParallaxLayer {...props} layer={CANOPY} top={0} />
-      <ParallaxLayer {...props} layer={FOREGROUND} top={props.layout.foregroundTop} />
+      {foregroundTop !== null && (
+        <ParallaxLayer {...props} layer={FOREGROUND} top={foregroundTop} />
+      )}
     </>
   );
 }

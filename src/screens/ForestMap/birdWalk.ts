@@ -5,8 +5,11 @@ export const MAX_WALK_DURATION_MS = 1200;
 export const MIN_WALK_DURATION_MS = 400;
 /** Drawing units per millisecond. */
 const WALK_SPEED = 0.45;
-/** A bird this far beyond the window's edge, in drawing units, is out of sight. */
+/** In drawing units: the bird is wholly hidden this far outside the window. */
 export const OFF_SCREEN_MARGIN = 90;
+
+/** In drawing units: the bird is cut off when she is this close to an edge of the window. */
+const EDGE_MARGIN = 70;
 
 /** The edges of the window, in drawing units. */
 export interface VisibleRange {
@@ -33,4 +36,8 @@ export function computeWalk(birdX: number, targetX: number, visible: VisibleRang
     MAX_WALK_DURATION_MS,
   );
   return { startX, durationMs, direction: targetX < startX ? -1 : 1 };
+}
+
+export function isBirdInView(birdX: number, visible: VisibleRange): boolean {
+  return birdX >= visible.left + EDGE_MARGIN && birdX <= visible.right - EDGE_MARGIN;
 }

@@ -18,8 +18,8 @@ export interface MapLayout {
   scale: number;
   /** The path layer in content coordinates. Its top is above the window unless all of it shows. */
   panorama: Rect;
-  /** The window's y at which the foreground layer begins. */
-  foregroundTop: number;
+  /** The window's y at which the foreground layer begins, or null if it is not shown. */
+  foregroundTop: number | null;
   stops: StopLayout[];
   /** The scroll offset that presents each stop. */
   snapOffsets: number[];
@@ -37,7 +37,7 @@ const MAX_ANIMAL_HEIGHT = 350;
 const ANIMAL_BASE_Y: Record<GameId, number> = {
   tempo: 866,
   pitch: 846,
-  harmony: 800,
+  harmony: 812,
   dynamics: 872,
   rhythm: 864,
   memory: 830,
@@ -47,14 +47,16 @@ const SIGN = { x: 0, y: 858, width: 180, height: 84 };
 const LEAF = { x: 146, y: 806, width: 72, height: 72 };
 const BIRD = { x: -80, y: 810, width: 160, height: 160 };
 const BIRD_DISTANCE_TO_STOP = 92;
-export const BIRD_START_X = 205;
+const BIRD_WAITING_DISTANCE_TO_STOP = 118;
 
 const FOREGROUND_HEIGHT = 200;
-const FOREGROUND_MIN_Y = 930;
+const FOREGROUND_MIN_Y = 950;
+/** A window that ends above this has no room for the foreground below the path. */
+const FOREGROUND_MIN_WINDOW_BOTTOM = 1100;
 
 /** One stop and the edge of the next. */
 const PORTRAIT_VISIBLE_WIDTH = 590;
-const PORTRAIT_STOP_LEFT = 215;
+const PORTRAIT_STOP_LEFT = 200;
 const PHONE_VISIBLE_HEIGHT = 560;
 /** Added to the visible height for each unit of `controlScale` above 1. */
 const TABLET_EXTRA_HEIGHT = 400;
@@ -72,6 +74,11 @@ function getStopX(stopIndex: number): number {
 /** Returns the x, in drawing units, at which the bird stands when it visits a stop. */
 export function getBirdX(stopIndex: number): number {
   return getStopX(stopIndex) - BIRD_DISTANCE_TO_STOP;
+}
+
+/** Returns the x, in drawing units, at which the bird waits before a stop is chosen. */
+export function getBirdWaitingX(stopIndex: number): number {
+  return getStopX(stopIndex) - BIRD_WAITING_DISTANCE_TO_STOP;
 }
 
 function computeScale({ width, height, isPortrait, controlScale }: SceneFrame): number {
@@ -101,6 +108,15 @@ function computeStopLayout(stopIndex: number, panorama: Rect, minY: number): Sto
   };
 }
 
+function computeForegroundTop(
+  { height }: SceneFrame,
+  panorama: Rect,
+  scale: number,
+): number | null {
+  if (height < panorama.y + FOREGROUND_MIN_WINDOW_BOTTOM * scale) return null;
+  return Math.max(height - FOREGROUND_HEIGHT * scale, panorama.y + FOREGROUND_MIN_Y * scale);
+}
+
 export function computeMapLayout(frame: SceneFrame): MapLayout {
   const scale = computeScale(frame);
   const width = PANORAMA_SIZE.width * scale;
@@ -113,10 +129,7 @@ export function computeMapLayout(frame: SceneFrame): MapLayout {
   return {
     scale,
     panorama,
-    foregroundTop: Math.max(
-      frame.height - FOREGROUND_HEIGHT * scale,
-      panorama.y + FOREGROUND_MIN_Y * scale,
-    ),
+    foregroundTop: computeForegroundTop(frame, panorama, scale),
     stops: GAME_IDS.map((_, index) => computeStopLayout(index, panorama, frame.playArea.y)),
     snapOffsets: GAME_IDS.map((_, index) =>
       clamp(getStopX(index) * scale - stopLeft, 0, width - frame.width),

@@ -1,11 +1,18 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import {
+  Easing,
+  useSharedValue,
+  withDelay,
+  withSequence,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { useIsSceneRunning } from '../../guidance/GuidanceContext';
-import { computeWalk, type VisibleRange } from './birdWalk';
-import { getBirdX } from './mapLayout';
+import { computeWalk, isBirdInView, type VisibleRange } from './birdWalk';
+import { getBirdWaitingX, getBirdX } from './mapLayout';
 
 const STRIDE_DURATION_MS = 300;
-const TURN_DURATION_MS = 140;
+const TURN_TIMING = { duration: 140 };
 
 export interface BirdMotion {
   /** In drawing units. */
@@ -19,6 +26,8 @@ interface BirdWalk {
   motion: BirdMotion;
   /** Replaces a walk to another stop. A walk to the same stop goes on undisturbed. */
   walkToStop(stopIndex: number, visibleRange: VisibleRange): void;
+  /** Brings the bird near a stop if scrolling has left her behind. `onArrive` is not called. */
+  followScroll(stopIndex: number, visibleRange: VisibleRange): void;
 }
 
 export function useBirdWalk(initialX: number, onArrive: (stopIndex: number) => void): BirdWalk {
@@ -40,19 +49,32 @@ export function useBirdWalk(initialX: number, onArrive: (stopIndex: number) => v
     return () => clearTimeout(timer);
   }, [destination]);
 
-  const walkToStop = (stopIndex: number, visibleRange: VisibleRange): void => {
-    if (stopIndex === destination?.stopIndex) return;
-    const targetX = getBirdX(stopIndex);
+  const startWalk = (targetX: number, visibleRange: VisibleRange): number => {
     const walk = computeWalk(x.get(), targetX, visibleRange);
     const timing = { duration: walk.durationMs, easing: Easing.linear };
+    const strideCount = walk.durationMs / STRIDE_DURATION_MS;
     x.set(walk.startX);
     x.set(withTiming(targetX, timing));
-    direction.set(withTiming(walk.direction, { duration: TURN_DURATION_MS }));
-    walkPhase.set(
-      withTiming(Math.round(walkPhase.get() + walk.durationMs / STRIDE_DURATION_MS), timing),
+    walkPhase.set(withTiming(Math.round(walkPhase.get() + strideCount), timing));
+    // The animals are on her right, so she turns to face them as she arrives.
+    direction.set(
+      withSequence(
+        withTiming(walk.direction, TURN_TIMING),
+        withDelay(walk.durationMs - TURN_TIMING.duration, withTiming(1, TURN_TIMING)),
+      ),
     );
-    setDestination({ stopIndex, durationMs: walk.durationMs });
+    return walk.durationMs;
   };
 
-  return { motion: { x, direction, walkPhase }, walkToStop };
+  return {
+    motion: { x, direction, walkPhase },
+    walkToStop(stopIndex, visibleRange) {
+      if (stopIndex === destination?.stopIndex) return;
+      setDestination({ stopIndex, durationMs: startWalk(getBirdX(stopIndex), visibleRange) });
+    },
+    followScroll(stopIndex, visibleRange) {
+      if (destination || isBirdInView(x.get(), visibleRange)) return;
+      startWalk(getBirdWaitingX(stopIndex), visibleRange);
+    },
+  };
 }

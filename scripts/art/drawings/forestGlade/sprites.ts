@@ -13,6 +13,7 @@ export const sprites: SpriteDefinitions = {
   title: { drawing: 'title.svg', scale: 1.7, alphaQuality: 70 },
   ribbon: { drawing: 'ribbon.svg', scale: 2 },
   playButton: { drawing: 'playButton.svg', scale: 2.4 },
+  lostBird: { drawing: 'lostBird.svg', scale: 1.7, quality: 78, alphaQuality: 60 },
   wreath: WREATH,
   markedWreath: { ...WREATH, pose: 'marked' },
   guestWreath: { ...WREATH, pose: 'guest' },

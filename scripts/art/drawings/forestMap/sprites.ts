@@ -3,7 +3,7 @@ import type { SpriteDefinitions } from '../../spriteDefinition';
 const SCENERY = { scale: 1.4, quality: 72, alphaQuality: 50 };
 
 export const sprites: SpriteDefinitions = {
-  distance: { drawing: 'distance.svg', scale: 0.9, quality: 72, sliceCount: 14 },
+  distance: { drawing: 'distance.svg', scale: 0.9, quality: 84, sliceCount: 14 },
   distancePlaceholder: { drawing: 'distance.svg', scale: 0.12 },
   path: { ...SCENERY, drawing: 'path.svg', sliceCount: 16 },
   pathPlaceholder: { ...SCENERY, drawing: 'path.svg', scale: 0.15 },
