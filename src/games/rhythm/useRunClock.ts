@@ -9,6 +9,9 @@ import {
 } from 'react-native-reanimated';
 import { BEFORE_RUN_TIME_MS, CROUCH_DURATION_MS } from './hopMotion';
 
+/** A frame reaches the screen one refresh after it is computed, so the clock runs that far ahead. */
+const DISPLAY_LATENCY_MS = 16;
+
 export interface RunClock {
   /** The time after the run's first note, advanced on the UI thread. */
   timeMs: SharedValue<number>;
@@ -25,11 +28,12 @@ export function useRunClock(runDurationMs: number): RunClock {
     return {
       timeMs,
       runFrom(positionMs) {
+        const startTimeMs = positionMs + DISPLAY_LATENCY_MS;
         // Assigning a number first also keeps withTiming from continuing the previous timeline.
-        timeMs.set(positionMs);
+        timeMs.set(startTimeMs);
         timeMs.set(
           withTiming(endTimeMs, {
-            duration: endTimeMs - positionMs,
+            duration: Math.max(endTimeMs - startTimeMs, 0),
             easing: Easing.linear,
             // The hops are the lesson.
             reduceMotion: ReduceMotion.Never,
