@@ -3,13 +3,39 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useOscillation } from '../../animation/idleAnimations';
 import { dynamicsSprites } from '../../assets/images/dynamics';
+import type { SpriteAsset } from '../../assets/spriteAsset';
 import { Sprite } from '../../components/Sprite';
 import { useSceneFrame } from '../../components/useSceneFrame';
 import { fitRectInside } from '../../layout/fitRect';
-import { getRectStyle, type Rect } from '../../layout/geometry';
+import { getRectStyle, type Point, type Rect } from '../../layout/geometry';
 import { computePondLayout } from './pondLayout';
 
+interface PlantPairProps {
+  asset: SpriteAsset;
+  area: Rect;
+  anchor: Point;
+}
+
+const TOP_LEFT = { x: 0, y: 0 };
+const BOTTOM_RIGHT = { x: 1, y: 1 };
+/** The mirror image is smaller, so that the scene is not symmetrical. */
+const MIRRORED_SCALE = 0.86;
 const HOVER_DISTANCE = 8;
+
+/** A plant against one side of the window, and its mirror image against the other. */
+function PlantPair({ asset, area, anchor }: PlantPairProps): ReactNode {
+  const bounds = fitRectInside(area, asset.aspectRatio, anchor);
+  const width = bounds.width * MIRRORED_SCALE;
+  const smallerArea = { ...bounds, x: bounds.x + (bounds.width - width) * anchor.x, width };
+  return (
+    <>
+      <Sprite asset={asset} bounds={bounds} />
+      <View style={styles.mirror}>
+        <Sprite asset={asset} bounds={fitRectInside(smallerArea, asset.aspectRatio, anchor)} />
+      </View>
+    </>
+  );
+}
 
 function Dragonfly({ bounds }: { bounds: Rect }): ReactNode {
   const hover = useOscillation(1);
@@ -25,22 +51,14 @@ function Dragonfly({ bounds }: { bounds: Rect }): ReactNode {
 
 export function PondBackdrop(): ReactNode {
   const layout = computePondLayout(useSceneFrame());
-  const { pond, willow, reeds } = dynamicsSprites;
-  const willowBounds = fitRectInside(layout.willowArea, willow.aspectRatio, { x: 0, y: 0 });
-  const reedsBounds = fitRectInside(layout.reedsArea, reeds.aspectRatio, { x: 1, y: 1 });
-
   return (
     <View style={styles.backdrop}>
-      <Sprite asset={pond} bounds={layout.pond} />
-      <Sprite asset={willow} bounds={willowBounds} />
-      <Sprite asset={reeds} bounds={reedsBounds} />
-      <View style={styles.mirror}>
-        <Sprite asset={willow} bounds={{ ...willowBounds, y: -willowBounds.height * 0.12 }} />
-        <Sprite
-          asset={reeds}
-          bounds={{ ...reedsBounds, y: reedsBounds.y + reedsBounds.height * 0.1 }}
-        />
-      </View>
+      <Sprite asset={dynamicsSprites.pond} bounds={layout.pond} />
+      <PlantPair asset={dynamicsSprites.willow} area={layout.willowArea} anchor={TOP_LEFT} />
+      <PlantPair asset={dynamicsSprites.reeds} area={layout.reedsArea} anchor={BOTTOM_RIGHT} />
+      {layout.irisesArea && (
+        <PlantPair asset={dynamicsSprites.irises} area={layout.irisesArea} anchor={BOTTOM_RIGHT} />
+      )}
       <Dragonfly bounds={layout.dragonfly} />
     </View>
   );

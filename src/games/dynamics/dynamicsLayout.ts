@@ -35,6 +35,7 @@ const COMPANION_BASE = { x: 0.52, y: 0.46 };
 const BUBBLE_SIZE_RATIOS: Record<Dynamic, number> = { p: 1, mf: 1.45, f: 2 };
 /** Leaves room for the word under a bubble that pops at the edge of the window. */
 const BUBBLE_MARGIN = 16;
+const CAPTION_MARGIN = 4;
 
 // As fractions of the window. The routes spread the bubbles over the sky, then converge on the gap
 // between the corner buttons, so that a touch aimed at a bubble does not leave the game.
@@ -62,7 +63,9 @@ function scaleRoute({ firstControl, secondControl, exitX }: Route, frame: SceneF
 
 /** Returns the part of the play area in which the toad and the bird stand. */
 function computeCharacterArea({ playArea, captionArea, isPortrait }: SceneFrame): Rect {
-  return isPortrait ? { ...playArea, height: playArea.height - captionArea.height } : playArea;
+  return isPortrait
+    ? { ...playArea, height: playArea.height - captionArea.height - CAPTION_MARGIN }
+    : playArea;
 }
 
 function computeToadBounds(characterArea: Rect, isPortrait: boolean): Rect {
@@ -95,7 +98,7 @@ function computeCompanionBounds(lilyPad: Rect): Rect {
 
 /** The caption is at the bottom of the window, where no bubble passes. */
 function computeCaptionArea(frame: SceneFrame, toad: Rect, lilyPad: Rect): Rect {
-  const bottom = frame.safeArea.y + frame.safeArea.height;
+  const bottom = frame.safeArea.y + frame.safeArea.height - CAPTION_MARGIN;
   if (frame.isPortrait) return { ...frame.captionArea, y: bottom - frame.captionArea.height };
   const x = toad.x + toad.width;
   const { height } = frame.captionArea;

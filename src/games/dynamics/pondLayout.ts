@@ -1,38 +1,44 @@
-import { clamp, type Rect } from '../../layout/geometry';
+import { clamp, createCentredRect, type Rect } from '../../layout/geometry';
 import type { SceneFrame } from '../../layout/sceneFrame';
 
+/** The plants are fitted into their areas, against each side of the window. */
 interface PondLayout {
   pond: Rect;
-  /** The areas in which the corner sprites are fitted. */
   willowArea: Rect;
   reedsArea: Rect;
+  /** Null in landscape, where the characters stand at the bottom edge. */
+  irisesArea: Rect | null;
   dragonfly: Rect;
 }
 
 /** The far shore's y, as a fraction of the square pond drawing. */
 const DRAWN_SHORE_FRACTION = 0.63;
-const LANDSCAPE_SHORE_FRACTION = 0.56;
+/** The same, as a fraction of the window, as far as cropping the drawing allows. */
+const WINDOW_SHORE_FRACTION = 0.56;
 
-/** Covers the window, and keeps the shore above everything that stands in the water. */
 function computePondBounds({ width, height }: SceneFrame): Rect {
   const size = Math.max(width, height);
-  const y = height * LANDSCAPE_SHORE_FRACTION - size * DRAWN_SHORE_FRACTION;
+  const y = height * WINDOW_SHORE_FRACTION - size * DRAWN_SHORE_FRACTION;
   return { x: (width - size) / 2, y: clamp(y, height - size, 0), width: size, height: size };
 }
 
 export function computePondLayout(frame: SceneFrame): PondLayout {
   const { width, height, isPortrait } = frame;
-  const reedsHeight = height * (isPortrait ? 0.27 : 0.56);
-  const dragonflySize = Math.min(width, height) * 0.14;
+  const pond = computePondBounds(frame);
+  if (isPortrait) {
+    return {
+      pond,
+      willowArea: { x: 0, y: 0, width: width * 0.66, height },
+      reedsArea: { x: 0, y: height * 0.54, width, height: height * 0.21 },
+      irisesArea: { x: 0, y: height * 0.89, width, height: height * 0.11 },
+      dragonfly: createCentredRect({ x: width * 0.17, y: height * 0.37 }, width * 0.14),
+    };
+  }
   return {
-    pond: computePondBounds(frame),
-    willowArea: { x: 0, y: 0, width: width * (isPortrait ? 0.66 : 0.3), height: height * 0.7 },
-    reedsArea: { x: 0, y: height - reedsHeight, width, height: reedsHeight },
-    dragonfly: {
-      x: width * (isPortrait ? 0.1 : 0.8),
-      y: height * (isPortrait ? 0.33 : 0.36),
-      width: dragonflySize,
-      height: dragonflySize,
-    },
+    pond,
+    willowArea: { x: 0, y: 0, width: width * 0.3, height: height * 0.7 },
+    reedsArea: { x: 0, y: height * 0.36, width, height: height * 0.46 },
+    irisesArea: null,
+    dragonfly: createCentredRect({ x: width * 0.83, y: height * 0.42 }, height * 0.13),
   };
 }

@@ -41,7 +41,8 @@ export const sprites: SpriteDefinitions = {
 
   pond: { drawing: 'pond.svg', scale: 1.1, quality: 74 },
   willow: { drawing: 'willow.svg', scale: 1.3, quality: 72, alphaQuality: 60 },
-  reeds: { drawing: 'reeds.svg', scale: 1.6, quality: 76, alphaQuality: 60 },
+  reeds: { drawing: 'reeds.svg', scale: 1.4, quality: 76, alphaQuality: 60 },
+  irises: { drawing: 'irises.svg', scale: 1.5, quality: 76, alphaQuality: 60 },
   lilyPad: { drawing: 'lilyPad.svg', scale: 1.6, alphaQuality: 60 },
   ripples: { drawing: 'ripples.svg', scale: 1, alphaQuality: 60 },
   dragonfly: { drawing: 'dragonfly.svg', scale: 1.6 },
