@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { FADE_TIMING } from '../../animation/fadeTiming';
+import { sharedSprites } from '../../assets/images/shared';
 import { CompanionBird } from '../../components/Bird/CompanionBird';
+import { Sprite } from '../../components/Sprite';
 import { TouchSurface } from '../../components/TouchSurface';
 import { TouchTarget } from '../../components/TouchTarget';
 import { useSceneFrame } from '../../components/useSceneFrame';
@@ -22,7 +24,7 @@ import { SequenceFlowers } from './SequenceFlowers';
 import { useMemorySession } from './useMemorySession';
 
 const SUCCESS_CHEER_DURATION_MS = 1400;
-const VEIL_OPACITY = 0.42;
+const VEIL_OPACITY = 0.32;
 
 function getCheerDurationMs(sequence: MemorySequence): number {
   if (isGameWon(sequence)) return CELEBRATION_DURATION_MS;
@@ -55,6 +57,7 @@ export function MemoryPlayArea(): ReactNode {
   return (
     <TouchSurface onPointerDown={handlePointerDown}>
       <Animated.View style={[styles.veil, veilStyle]} />
+      <Sprite asset={sharedSprites.shadow} bounds={layout.companionShadow} />
       <CompanionBird bounds={layout.companion} />
       <PhaseCue phase={sequence.phase} bounds={layout.speechBubble} />
       <SequenceFlowers layout={layout} sequence={sequence} heardCount={heardCount} />

@@ -86,7 +86,7 @@ function computeZigzagHedge(birds: BirdLayout[], windowWidth: number): SceneryIt
     const size = bird.bounds.width;
     const overhang = size * (0.16 + 0.07 * index);
     const x = bird.isFacingLeft ? windowWidth + overhang : -overhang;
-    return createShrub(bird, { x, y: getFeet(bird).y - 0.7 * size }, index % 3 !== 1);
+    return createShrub(bird, { x, y: getFeet(bird).y - 0.9 * size }, index % 3 !== 1);
   });
   return [...shrubs.reverse(), ...boughs];
 }
@@ -109,12 +109,13 @@ function computeRowCanopies(windowWidth: number, lowestBird: BirdLayout): Scener
   return hasRoomForBirdhouse ? [{ spriteName: 'birdhouse', bounds }, ...canopies] : canopies;
 }
 
-/** The birdhouse hangs over the right column, which is the shorter one. */
-function computeZigzagCanopy(windowWidth: number, birdBelow: BirdLayout): SceneryItem[] {
+/** Blossom arches over the hedge. The birdhouse hangs over the right column, which is the shorter one. */
+function computeZigzagCanopies(windowWidth: number, birdBelow: BirdLayout): SceneryItem[] {
   const height = birdBelow.artBounds.y;
   const width = height * CANOPY_ASPECT_RATIO;
   const bounds = { x: windowWidth - 0.76 * width, y: 0, width, height };
   return [
+    { spriteName: 'canopy', bounds: { ...bounds, x: -0.42 * width, y: -0.02 * height } },
     { spriteName: 'birdhouse', bounds, isMirrored: true },
     { spriteName: 'canopy', bounds, isMirrored: true },
   ];
@@ -134,7 +135,7 @@ export function computeScenery(
       bounds: fitRectOver({ x: 0, y: 0, width, height }, 1, { x: 0.5, y: 0.36 }),
     },
     ...(isPortrait
-      ? computeZigzagCanopy(width, birds[birds.length - 2])
+      ? computeZigzagCanopies(width, birds[birds.length - 2])
       : computeRowCanopies(width, birds[0])),
     ...(isPortrait ? computeZigzagHedge(birds, width) : computeRowHedge(birds)),
     { spriteName: 'lawn', bounds: fitRectOver(lawn, LAWN_ASPECT_RATIO, { x: 0.5, y: 0 }) },

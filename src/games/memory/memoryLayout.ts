@@ -1,4 +1,4 @@
-import { clamp, type Rect } from '../../layout/geometry';
+import { clamp, createCentredRect, type Rect } from '../../layout/geometry';
 import type { SceneFrame } from '../../layout/sceneFrame';
 import { PENTATONIC_NOTES, type PentatonicNote } from '../../music/notes';
 import { MAX_LENGTH } from './memoryRules';
@@ -18,6 +18,7 @@ export interface MemoryLayout {
   /** The strip of lawn that holds the companion, her speech bubble and the flowers. */
   lawnArea: Rect;
   companion: Rect;
+  companionShadow: Rect;
   speechBubble: Rect;
   flowerArea: Rect;
   /** One per note of the longest sequence. */
@@ -34,7 +35,8 @@ const BOUGH_HEIGHT = 0.2;
 const LOWEST_SHRUB_HEIGHT = 0.36;
 const MIN_ROW_RISE = 0.22;
 const MAX_ROW_RISE = 0.9;
-const COLUMN_INSET = 0.3;
+const ROW_MARGIN = 0.1;
+const COLUMN_INSET = 0.4;
 
 const LAST_INDEX = PENTATONIC_NOTES.length - 1;
 
@@ -51,12 +53,12 @@ function createBird(index: number, bounds: Rect, isFacingLeft: boolean): BirdLay
 
 /** One row that climbs from left to right. */
 function computeRow(area: Rect): BirdLayout[] {
-  const columnWidth = area.width / PENTATONIC_NOTES.length;
+  const columnWidth = area.width / (PENTATONIC_NOTES.length + 2 * ROW_MARGIN);
   const size = Math.min(columnWidth, area.height / (1 + LOWEST_SHRUB_HEIGHT + MIN_ROW_RISE));
   const lowestY = area.y + area.height - size * (1 + LOWEST_SHRUB_HEIGHT);
   const rise = Math.min(lowestY - area.y, size * MAX_ROW_RISE);
   return PENTATONIC_NOTES.map((_, index) => {
-    const x = area.x + columnWidth * (index + 0.5) - size / 2;
+    const x = area.x + columnWidth * (ROW_MARGIN + index + 0.5) - size / 2;
     const y = lowestY - (rise * index) / LAST_INDEX;
     return createBird(index, { x, y, width: size, height: size }, index > LAST_INDEX / 2);
   });
@@ -104,6 +106,11 @@ function computeLawnItems(lawnArea: Rect): Omit<MemoryLayout, 'birds' | 'lawnAre
   const flowerArea = { x: flowersX, y, width: x + width - flowersX, height };
   return {
     companion: { x, y, width: height, height },
+    companionShadow: createCentredRect(
+      { x: x + 0.56 * height, y: y + 0.96 * height },
+      0.66 * height,
+      0.17 * height,
+    ),
     speechBubble,
     flowerArea,
     flowers: computeFlowers(flowerArea),
