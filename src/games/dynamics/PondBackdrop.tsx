@@ -54,6 +54,7 @@ export function PondBackdrop(): ReactNode {
   return (
     <View style={styles.backdrop}>
       <Sprite asset={dynamicsSprites.pond} bounds={layout.pond} />
+      <Sprite asset={dynamicsSprites.lilyPad} bounds={layout.lilyPad} />
       <PlantPair asset={dynamicsSprites.willow} area={layout.willowArea} anchor={TOP_LEFT} />
       <PlantPair asset={dynamicsSprites.reeds} area={layout.reedsArea} anchor={BOTTOM_RIGHT} />
       {layout.irisesArea && (

@@ -25,7 +25,10 @@ const CHEEK_SWELLINGS: Record<Dynamic, number> = { p: 0.55, mf: 0.85, f: 1.2 };
 const INHALE_TIMING = createLessonTiming(160, Easing.out(Easing.quad));
 const EXHALE_TIMING = createLessonTiming(INFLATION_DURATION_MS, Easing.in(Easing.cubic));
 
-/** The toad on its stone. It blows each `newestBubble` with cheeks that swell to match its size. */
+/**
+ * The toad on its stone. It blows each `newestBubble` with cheeks that swell to match its size,
+ * and shuts its eyes for a forte bubble.
+ */
 export function Toad({ bounds, newestBubble }: { bounds: Rect; newestBubble?: Bubble }): ReactNode {
   const blink = useBlink();
   const swelling = useSharedValue(0);
@@ -39,6 +42,9 @@ export function Toad({ bounds, newestBubble }: { bounds: Rect; newestBubble?: Bu
   }, [swelling, bubbleId, bubbleSize]);
 
   const blowOpacity = useDerivedValue(() => interpolate(swelling.get(), [0, 0.3], [0, 1], 'clamp'));
+  const eyelidOpacity = useDerivedValue(() =>
+    swelling.get() > CHEEK_SWELLINGS.mf ? 1 : blink.get(),
+  );
   const smileOpacity = useDerivedValue(() => 1 - blowOpacity.get());
   const cheekStyle = useAnimatedStyle(() => ({
     opacity: blowOpacity.get(),
@@ -53,7 +59,7 @@ export function Toad({ bounds, newestBubble }: { bounds: Rect; newestBubble?: Bu
           <Sprite asset={dynamicsSprites.farCheek} />
         </Animated.View>
         <Sprite asset={dynamicsSprites.toad} />
-        <PoseLayer asset={dynamicsSprites.eyelids} opacity={blink} />
+        <PoseLayer asset={dynamicsSprites.eyelids} opacity={eyelidOpacity} />
         <PoseLayer asset={dynamicsSprites.smile} opacity={smileOpacity} />
         <Animated.View style={[styles.nearCheek, cheekStyle]}>
           <Sprite asset={dynamicsSprites.nearCheek} />

@@ -1,5 +1,5 @@
 import { fitRectInside } from '../../layout/fitRect';
-import type { Point, Rect } from '../../layout/geometry';
+import { createCentredRect, type Point, type Rect } from '../../layout/geometry';
 import type { SceneFrame } from '../../layout/sceneFrame';
 import { MIN_TARGET_SIZE } from '../../layout/touchTargets';
 import type { Dynamic } from '../../music/dynamics';
@@ -28,9 +28,8 @@ export interface DynamicsLayout {
 const TOAD_ASPECT_RATIO = 560 / 520;
 const RIPPLES_ASPECT_RATIO = 720 / 130;
 const LILY_PAD_ASPECT_RATIO = 280 / 100;
-// As fractions of their drawings.
+/** As fractions of the toad's drawing. */
 const MOUTH = { x: 0.775, y: 0.42 };
-const COMPANION_BASE = { x: 0.52, y: 0.46 };
 
 const BUBBLE_SIZE_RATIOS: Record<Dynamic, number> = { p: 1, mf: 1.45, f: 2 };
 /** Leaves room for the word under a bubble that pops at the edge of the window. */
@@ -83,17 +82,16 @@ function computeRipplesBounds(toad: Rect): Rect {
   return { x, y: toad.y + toad.height - height * 0.66, width, height };
 }
 
-function computeLilyPadBounds(characterArea: Rect, toad: Rect): Rect {
-  const width = toad.width * 0.42;
-  const height = width / LILY_PAD_ASPECT_RATIO;
+function computeCompanionBounds(characterArea: Rect, toad: Rect): Rect {
+  const size = toad.width * 0.38;
   const corner = getPointInRect(characterArea, { x: 0.99, y: 1 });
-  return { x: corner.x - width, y: corner.y - height, width, height };
+  return { x: corner.x - size * 1.04, y: corner.y - size * 1.22, width: size, height: size };
 }
 
-function computeCompanionBounds(lilyPad: Rect): Rect {
-  const size = lilyPad.width * 0.9;
-  const base = getPointInRect(lilyPad, COMPANION_BASE);
-  return { x: base.x - size / 2, y: base.y - size, width: size, height: size };
+export function computeLilyPadBounds(companion: Rect): Rect {
+  const width = companion.width * 1.1;
+  const centre = getPointInRect(companion, { x: 0.5, y: 1.02 });
+  return createCentredRect(centre, width, width / LILY_PAD_ASPECT_RATIO);
 }
 
 /** The caption is at the bottom of the window, where no bubble passes. */
@@ -109,7 +107,8 @@ export function computeDynamicsLayout(frame: SceneFrame): DynamicsLayout {
   const { playArea, controlScale, isPortrait } = frame;
   const characterArea = computeCharacterArea(frame);
   const toad = computeToadBounds(characterArea, isPortrait);
-  const lilyPad = computeLilyPadBounds(characterArea, toad);
+  const companion = computeCompanionBounds(characterArea, toad);
+  const lilyPad = computeLilyPadBounds(companion);
   const [firstRoute, lastRoute] = isPortrait ? PORTRAIT_ROUTES : LANDSCAPE_ROUTES;
   const getDiameter = (size: Dynamic): number =>
     MIN_TARGET_SIZE * controlScale * BUBBLE_SIZE_RATIOS[size];
@@ -119,7 +118,7 @@ export function computeDynamicsLayout(frame: SceneFrame): DynamicsLayout {
     mouth: getPointInRect(toad, MOUTH),
     ripples: computeRipplesBounds(toad),
     lilyPad,
-    companion: computeCompanionBounds(lilyPad),
+    companion,
     captionArea: computeCaptionArea(frame, toad, lilyPad),
     bubbleDiameters: { p: getDiameter('p'), mf: getDiameter('mf'), f: getDiameter('f') },
     outerRoutes: [scaleRoute(firstRoute, frame), scaleRoute(lastRoute, frame)],

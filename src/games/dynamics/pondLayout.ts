@@ -1,5 +1,7 @@
+import { computeExerciseLayout } from '../../exercises/exerciseLayout';
 import { clamp, createCentredRect, type Rect } from '../../layout/geometry';
 import type { SceneFrame } from '../../layout/sceneFrame';
+import { computeLilyPadBounds } from './dynamicsLayout';
 
 /** The plants are fitted into their areas, against each side of the window. */
 interface PondLayout {
@@ -9,6 +11,8 @@ interface PondLayout {
   /** Null in landscape, where the characters stand at the bottom edge. */
   irisesArea: Rect | null;
   dragonfly: Rect;
+  /** Carries the bird during the listening exercise. */
+  lilyPad: Rect;
 }
 
 /** The far shore's y, as a fraction of the square pond drawing. */
@@ -25,9 +29,11 @@ function computePondBounds({ width, height }: SceneFrame): Rect {
 export function computePondLayout(frame: SceneFrame): PondLayout {
   const { width, height, isPortrait } = frame;
   const pond = computePondBounds(frame);
+  const lilyPad = computeLilyPadBounds(computeExerciseLayout(frame).companion);
   if (isPortrait) {
     return {
       pond,
+      lilyPad,
       willowArea: { x: 0, y: 0, width: width * 0.66, height },
       reedsArea: { x: 0, y: height * 0.54, width, height: height * 0.21 },
       irisesArea: { x: 0, y: height * 0.89, width, height: height * 0.11 },
@@ -36,6 +42,7 @@ export function computePondLayout(frame: SceneFrame): PondLayout {
   }
   return {
     pond,
+    lilyPad,
     willowArea: { x: 0, y: 0, width: width * 0.3, height: height * 0.7 },
     reedsArea: { x: 0, y: height * 0.36, width, height: height * 0.46 },
     irisesArea: null,

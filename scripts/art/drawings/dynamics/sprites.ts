@@ -25,7 +25,7 @@ function defineNoteSprites(note: Note): [string, SpriteDefinition][] {
   return [
     [
       `bubble${note}`,
-      { drawing: 'bubble.svg', scale: 1.8, colourMap, quality: 78, alphaQuality: 70 },
+      { drawing: 'bubble.svg', scale: 1.8, colourMap, quality: 76, alphaQuality: 60 },
     ],
     [
       `burst${note}`,
