@@ -3,9 +3,12 @@ import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
+  withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { FADE_TIMING } from '../../animation/fadeTiming';
 import { tempoSprites } from '../../assets/images/tempo';
+import { PoseLayer } from '../../components/PoseLayer';
 import { Sprite } from '../../components/Sprite';
 import { DRAWN_ANGLES, ORGAN_GRINDER } from './artGeometry';
 import { RotatingPart } from './RotatingPart';
@@ -23,10 +26,13 @@ interface BarrelOrganProps {
 
 /** Fills the organ grinder's bounds. */
 export function BarrelOrgan({
-  motion: { crankAngle, songTime },
+  motion: { crankAngle, songTime, isTouched },
   scale,
 }: BarrelOrganProps): ReactNode {
   const flywheelAngle = useDerivedValue(() => crankAngle.get() - DRAWN_ANGLES.crank);
+  const haloOpacity = useDerivedValue<number>(() =>
+    isTouched.get() ? 1 : withTiming(0, FADE_TIMING),
+  );
   return (
     <>
       <Sprite asset={tempoSprites.groundShadow} />
@@ -34,6 +40,7 @@ export function BarrelOrgan({
         <PipeGroup key={name} groupIndex={groupIndex} songTime={songTime} scale={scale} />
       ))}
       <Sprite asset={tempoSprites.cabinet} />
+      <PoseLayer asset={tempoSprites.crankHalo} opacity={haloOpacity} />
       <RotatingPart drawing={ORGAN_GRINDER} pivot={ORGAN_GRINDER.crankAxis} angle={flywheelAngle}>
         <Sprite asset={tempoSprites.flywheel} />
       </RotatingPart>

@@ -17,6 +17,10 @@ export class CrankPointers {
   private readonly samples = new Map<number, Sample>();
   private driverId?: number;
 
+  get hasPointers(): boolean {
+    return this.samples.size > 0;
+  }
+
   addPointer({ id, x, y }: Pointer, timeMs: number): void {
     this.samples.set(id, { x, y, timeMs });
   }

@@ -17,7 +17,7 @@ const NEEDLE_REST_ANGLE = -90 * RADIANS_PER_DEGREE;
 
 // In units of the dial's drawing.
 const SNAIL_BOUNDS = { x: 30, y: 70, width: 176, height: 176 };
-const SWALLOW_BOUNDS = { x: 550, y: 70, width: 176, height: 176 };
+const SWALLOW_BOUNDS = { x: 544, y: 70, width: 176, height: 176 };
 
 function useEmphasis(rate: OrganMotion['rate'], tempo: TempoRange): DerivedValue<number> {
   // A separate value, so that the fade starts again only when the range changes.

@@ -12,6 +12,7 @@ import { getRectStyle, type Point } from '../../layout/geometry';
 import { DRAWN_ANGLES, ORGAN_GRINDER } from './artGeometry';
 import { BarrelOrgan } from './BarrelOrgan';
 import { Bear } from './Bear';
+import { CornerSprite } from './CornerSprite';
 import { getPointOnCircle, type Crank } from './crankAngles';
 import { RisingNotes } from './RisingNotes';
 import { SpeedDial } from './SpeedDial';
@@ -46,15 +47,22 @@ export function TempoPlayArea(): ReactNode {
     <TouchSurface {...pointerHandlers}>
       <View style={styles.scene}>
         {layout.beehive && <Sprite asset={tempoSprites.beehive} bounds={layout.beehive} />}
-        <SpeedDial bounds={layout.speedDial} motion={motion} />
         <View style={getRectStyle(layout.organGrinder)}>
           <BarrelOrgan motion={motion} scale={scale} />
           <RisingNotes motion={motion} scale={scale} />
           <Bear motion={motion} />
         </View>
+        <SpeedDial bounds={layout.speedDial} motion={motion} />
         <View style={[getRectStyle(layout.companion), styles.facingLeft]}>
           <CompanionBird bounds={{ ...layout.companion, x: 0, y: 0 }} />
         </View>
+        <CornerSprite asset={tempoSprites.lowFlowers} edge="bottom" side="left" widthRatio={0.56} />
+        <CornerSprite
+          asset={tempoSprites.tallFlowers}
+          edge="bottom"
+          side="right"
+          widthRatio={0.52}
+        />
       </View>
       <TouchTarget
         testID="crank"

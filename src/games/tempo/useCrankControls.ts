@@ -55,8 +55,14 @@ export function useCrankControls(crank: Crank, motion: OrganMotion): CrankContro
   }
 
   const pointerHandlers: PointerHandlers = {
-    onPointerDown: (pointer) => pointers.addPointer(pointer, performance.now()),
-    onPointerEnd: (pointer) => pointers.removePointer(pointer),
+    onPointerDown(pointer) {
+      pointers.addPointer(pointer, performance.now());
+      motion.isTouched.set(true);
+    },
+    onPointerEnd(pointer) {
+      pointers.removePointer(pointer);
+      motion.isTouched.set(pointers.hasPointers);
+    },
     onPointerMove(pointer) {
       const movement = pointers.movePointer(pointer, performance.now(), crank);
       if (!movement) return;

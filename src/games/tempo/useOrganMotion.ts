@@ -15,6 +15,7 @@ export interface OrganMotion {
   rate: SharedValue<number>;
   /** Seconds of song played, which drive the decoration. It stays at 0 with reduced motion. */
   songTime: SharedValue<number>;
+  isTouched: SharedValue<boolean>;
   /** True while the crank turns without a finger. */
   isAutomatic: SharedValue<boolean>;
 }
@@ -23,6 +24,7 @@ export function useOrganMotion(): OrganMotion {
   const crankAngle = useSharedValue(DRAWN_ANGLES.crank);
   const rate = useSharedValue(0);
   const songTime = useSharedValue(0);
+  const isTouched = useSharedValue(false);
   const isAutomatic = useSharedValue(false);
   const isReducedMotion = useReducedMotion();
 
@@ -34,7 +36,7 @@ export function useOrganMotion(): OrganMotion {
   });
 
   return useMemo(
-    () => ({ crankAngle, rate, songTime, isAutomatic }),
-    [crankAngle, rate, songTime, isAutomatic],
+    () => ({ crankAngle, rate, songTime, isTouched, isAutomatic }),
+    [crankAngle, rate, songTime, isTouched, isAutomatic],
   );
 }

@@ -25,9 +25,10 @@ function defineOrganGrinderPart(part: string, pose?: string): SpriteDefinition {
 }
 
 export const sprites: SpriteDefinitions = {
-  clearing: { drawing: 'clearing.svg', scale: 0.88, quality: 74 },
-  canopy: { drawing: 'canopy.svg', scale: 1.2, quality: 78, alphaQuality: 70 },
-  wildflowers: { drawing: 'wildflowers.svg', scale: 1.3, quality: 78, alphaQuality: 70 },
+  clearing: { drawing: 'clearing.svg', scale: 0.85, quality: 74 },
+  canopy: { drawing: 'canopy.svg', scale: 1.2, ...COMPRESSION },
+  tallFlowers: { drawing: 'wildflowers.svg', scale: 1.3, parts: ['tall'], ...COMPRESSION },
+  lowFlowers: { drawing: 'wildflowers.svg', scale: 1.3, parts: ['low'], ...COMPRESSION },
   beehive: { drawing: 'beehive.svg', scale: 1.1, alphaQuality: 70 },
 
   groundShadow: { drawing: 'organGrinder.svg', scale: 0.6, parts: ['groundShadow'] },
@@ -36,6 +37,7 @@ export const sprites: SpriteDefinitions = {
   innerPipes: defineOrganGrinderPart('innerPipes'),
   centrePipe: defineOrganGrinderPart('centrePipe'),
   cabinet: defineOrganGrinderPart('cabinet'),
+  crankHalo: { ...defineOrganGrinderPart('crankHalo', 'pressed'), scale: 0.5 },
   flywheel: defineOrganGrinderPart('flywheel'),
   upperArm: defineOrganGrinderPart('upperArm'),
   forearm: defineOrganGrinderPart('forearm'),
