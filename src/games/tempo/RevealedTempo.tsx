@@ -8,14 +8,20 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { FADE_TIMING } from '../../animation/fadeTiming';
+import { tempoSprites } from '../../assets/images/tempo';
+import { Sprite } from '../../components/Sprite';
 import type { RevealedOptionProps } from '../../exercises/exerciseDefinition';
 import { TempoCue } from './TempoCue';
 
-/** The snail or the swallow behind a music box. It moves at the rate of its excerpt. */
+/** As fractions of the music box's side. */
+const STAGE = { x: 0.31, y: 0.47, size: 0.38 };
+
+/** The open music box, with the snail or the swallow, which moves at the rate of its excerpt. */
 export function RevealedTempo({ sound, pole, size, isSounding }: RevealedOptionProps): ReactNode {
   const phase = useSharedValue(0);
   const emphasis = useDerivedValue<number>(() => withTiming(isSounding ? 1 : 0, FADE_TIMING));
   const periodMs = 1000 / (sound.rate ?? 1);
+  const stageSize = size * STAGE.size;
 
   useEffect(() => {
     if (!isSounding) return undefined;
@@ -25,11 +31,14 @@ export function RevealedTempo({ sound, pole, size, isSounding }: RevealedOptionP
   }, [phase, isSounding, periodMs]);
 
   return (
-    <TempoCue
-      tempo={pole === 'more' ? 'fast' : 'slow'}
-      bounds={{ x: size * 0.14, y: size * 0.12, width: size * 0.72, height: size * 0.72 }}
-      emphasis={emphasis}
-      phase={phase}
-    />
+    <>
+      <Sprite asset={tempoSprites.openMusicBox} />
+      <TempoCue
+        tempo={pole === 'more' ? 'fast' : 'slow'}
+        bounds={{ x: size * STAGE.x, y: size * STAGE.y, width: stageSize, height: stageSize }}
+        emphasis={emphasis}
+        phase={phase}
+      />
+    </>
   );
 }

@@ -69,5 +69,5 @@ export function TempoCue({ tempo, bounds, emphasis, phase }: TempoCueProps): Rea
 const styles = StyleSheet.create({
   glow: { position: 'absolute', left: '-30%', top: '-35%', width: '160%', height: '160%' },
   animal: { ...StyleSheet.absoluteFill, transformOrigin: 'bottom' },
-  word: { position: 'absolute', left: 0, right: 0, top: '97%' },
+  word: { position: 'absolute', left: '-50%', right: '-50%', top: '97%' },
 });

@@ -3,7 +3,7 @@
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
-export const CLEARING = { width: 1600, height: 1400, groundY: 1160 };
+export const CLEARING = { width: 1600, height: 1400, groundY: 1200 };
 
 /** The bear and his organ. */
 export const ORGAN_GRINDER = {

@@ -54,10 +54,11 @@ export const sprites: SpriteDefinitions = {
   rope: { drawing: 'rope.svg', scale: 1.3, ...COMPRESSION },
   dial: { drawing: 'speedDial.svg', scale: 1.4, parts: ['dial'], ...COMPRESSION },
   needle: { drawing: 'speedDial.svg', scale: 1.4, parts: ['needle'], ...COMPRESSION },
-  snail: { drawing: 'snail.svg', scale: 1.7, ...COMPRESSION },
-  swallow: { drawing: 'swallow.svg', scale: 1.7, ...COMPRESSION },
+  snail: { drawing: 'snail.svg', scale: 1.4, ...COMPRESSION },
+  swallow: { drawing: 'swallow.svg', scale: 1.4, ...COMPRESSION },
   glow: { drawing: 'glow.svg', scale: 1, ...COMPRESSION },
   musicBox: { drawing: 'musicBox.svg', scale: 1.5, ...COMPRESSION },
+  openMusicBox: { drawing: 'musicBox.svg', scale: 1.5, pose: 'open', ...COMPRESSION },
 
   mapStop: {
     drawing: 'organGrinder.svg',
