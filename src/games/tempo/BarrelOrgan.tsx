@@ -4,7 +4,7 @@ import Animated, {
   useAnimatedStyle,
   useDerivedValue,
   withTiming,
-  type SharedValue,
+  type DerivedValue,
 } from 'react-native-reanimated';
 import { FADE_TIMING } from '../../animation/fadeTiming';
 import { tempoSprites } from '../../assets/images/tempo';
@@ -26,18 +26,21 @@ interface BarrelOrganProps {
 
 /** Fills the organ grinder's bounds. */
 export function BarrelOrgan({
-  motion: { crankAngle, songTime, isTouched },
+  motion: { crankAngle, tempo, songTime, isTouched },
   scale,
 }: BarrelOrganProps): ReactNode {
   const flywheelAngle = useDerivedValue(() => crankAngle.get() - DRAWN_ANGLES.crank);
   const haloOpacity = useDerivedValue<number>(() =>
     isTouched.get() ? 1 : withTiming(0, FADE_TIMING),
   );
+  const pipeTravel = useDerivedValue(() =>
+    withTiming(tempo.get() === null ? 0 : PIPE_TRAVEL * scale, FADE_TIMING),
+  );
   return (
     <>
       <Sprite asset={tempoSprites.groundShadow} />
       {PIPE_GROUPS.map((name, groupIndex) => (
-        <PipeGroup key={name} groupIndex={groupIndex} songTime={songTime} scale={scale} />
+        <PipeGroup key={name} groupIndex={groupIndex} songTime={songTime} travel={pipeTravel} />
       ))}
       <Sprite asset={tempoSprites.cabinet} />
       <PoseLayer asset={tempoSprites.crankHalo} opacity={haloOpacity} />
@@ -50,16 +53,17 @@ export function BarrelOrgan({
 
 interface PipeGroupProps {
   groupIndex: number;
-  songTime: SharedValue<number>;
-  scale: number;
+  songTime: DerivedValue<number>;
+  /** In points. */
+  travel: DerivedValue<number>;
 }
 
 /** The groups rise in turn, once per second of song, so a wave crosses the pipes. */
-function PipeGroup({ groupIndex, songTime, scale }: PipeGroupProps): ReactNode {
+function PipeGroup({ groupIndex, songTime, travel }: PipeGroupProps): ReactNode {
   const phaseOffset = groupIndex / PIPE_GROUPS.length;
   const waveStyle = useAnimatedStyle(() => {
     const wave = Math.sin(2 * Math.PI * (songTime.get() - phaseOffset));
-    return { transform: [{ translateY: -wave * PIPE_TRAVEL * scale }] };
+    return { transform: [{ translateY: -wave * travel.get() }] };
   });
   return (
     <Animated.View style={[StyleSheet.absoluteFill, waveStyle]}>

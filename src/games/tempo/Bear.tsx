@@ -7,7 +7,6 @@ import { Sprite } from '../../components/Sprite';
 import { DRAWN_ANGLES, ORGAN_GRINDER, RADIANS_PER_DEGREE } from './artGeometry';
 import { computeBearPose } from './bearPose';
 import { RotatingPart } from './RotatingPart';
-import { getTempoRange } from './tempoRules';
 import type { OrganMotion } from './useOrganMotion';
 
 const BREATH_TILT = -2 * RADIANS_PER_DEGREE;
@@ -16,7 +15,7 @@ const { hips, neck, shoulder, elbow } = ORGAN_GRINDER;
 
 /** Fills the organ grinder's bounds. He sings along, with his eyes shut when the song is slow. */
 export function Bear({
-  motion: { crankAngle, rate, songTime },
+  motion: { crankAngle, tempo, songTime },
 }: {
   motion: OrganMotion;
 }): ReactNode {
@@ -32,10 +31,8 @@ export function Bear({
   const neckAngle = useDerivedValue(
     () => BREATH_TILT * breath.get() + NOD_TILT * Math.sin(Math.PI * songTime.get()),
   );
-  const mouthOpacity = useDerivedValue<number>(() => (rate.get() > 0 ? 1 : 0));
-  const eyelidOpacity = useDerivedValue(() =>
-    rate.get() > 0 && getTempoRange(rate.get()) === 'slow' ? 1 : blink.get(),
-  );
+  const mouthOpacity = useDerivedValue<number>(() => (tempo.get() === null ? 0 : 1));
+  const eyelidOpacity = useDerivedValue(() => (tempo.get() === 'slow' ? 1 : blink.get()));
 
   return (
     <>
@@ -46,6 +43,7 @@ export function Bear({
           <RotatingPart drawing={ORGAN_GRINDER} pivot={elbow} angle={elbowAngle}>
             <Sprite asset={tempoSprites.forearm} />
           </RotatingPart>
+          <Sprite asset={tempoSprites.sleeve} />
         </RotatingPart>
         <Sprite asset={tempoSprites.torso} />
         <RotatingPart drawing={ORGAN_GRINDER} pivot={neck} angle={neckAngle}>

@@ -36,8 +36,10 @@ interface RisingNotesProps {
 }
 
 /** Notes that leave the pipes, as often and as quickly as the song plays. */
-export function RisingNotes({ motion: { rate, songTime }, scale }: RisingNotesProps): ReactNode {
-  const opacity = useDerivedValue<number>(() => withTiming(rate.get() > 0 ? 1 : 0, FADE_TIMING));
+export function RisingNotes({ motion: { tempo, songTime }, scale }: RisingNotesProps): ReactNode {
+  const opacity = useDerivedValue<number>(() =>
+    withTiming(tempo.get() === null ? 0 : 1, FADE_TIMING),
+  );
   return NOTES.map((_note, index) => (
     <RisingNote key={index} index={index} songTime={songTime} opacity={opacity} scale={scale} />
   ));

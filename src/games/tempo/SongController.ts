@@ -18,7 +18,7 @@ export const SUSTAINED_TEMPO_MS = 900;
 
 export interface SongListener {
   /** Called when the song starts, and at each update of its rate. */
-  onPlay(rate: number): void;
+  onPlay(rate: number, tempo: TempoRange): void;
   /** `sustainedTempo` is the last range held for `SUSTAINED_TEMPO_MS` since the song started. */
   onPause(sustainedTempo: TempoRange | undefined): void;
 }
@@ -58,8 +58,9 @@ export class SongController {
       this.soundPlayer.resumeVoice(this.voiceId);
     }
     this.lastUpdateTimeMs = performance.now();
-    this.trackTempo(getTempoRange(rate));
-    this.listener.onPlay(rate);
+    const range = getTempoRange(rate, this.tempo?.range);
+    this.trackTempo(range);
+    this.listener.onPlay(rate, range);
   }
 
   /** The next `play` or movement continues from the same position. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useDerivedValue, withTiming, type DerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, withTiming } from 'react-native-reanimated';
 import { FADE_TIMING } from '../../animation/fadeTiming';
 import { tempoSprites } from '../../assets/images/tempo';
 import { Sprite } from '../../components/Sprite';
@@ -8,7 +8,6 @@ import { getRectStyle, type Rect } from '../../layout/geometry';
 import { RADIANS_PER_DEGREE, ROPE, SPEED_DIAL } from './artGeometry';
 import { RotatingPart } from './RotatingPart';
 import { TempoCue } from './TempoCue';
-import { getTempoRange, type TempoRange } from './tempoRules';
 import type { OrganMotion } from './useOrganMotion';
 
 /** The needle is upright at rate 1, and turns by this angle each time the rate doubles. */
@@ -16,14 +15,8 @@ const NEEDLE_ANGLE_PER_DOUBLING = 70 * RADIANS_PER_DEGREE;
 const NEEDLE_REST_ANGLE = -90 * RADIANS_PER_DEGREE;
 
 // In units of the dial's drawing.
-const SNAIL_BOUNDS = { x: 30, y: 70, width: 176, height: 176 };
+const SNAIL_BOUNDS = { x: 26, y: 70, width: 176, height: 176 };
 const SWALLOW_BOUNDS = { x: 544, y: 70, width: 176, height: 176 };
-
-function useEmphasis(rate: OrganMotion['rate'], tempo: TempoRange): DerivedValue<number> {
-  // A separate value, so that the fade starts again only when the range changes.
-  const isCurrent = useDerivedValue(() => rate.get() > 0 && getTempoRange(rate.get()) === tempo);
-  return useDerivedValue<number>(() => withTiming(isCurrent.get() ? 1 : 0, FADE_TIMING));
-}
 
 interface SpeedDialProps {
   bounds: Rect;
@@ -31,7 +24,10 @@ interface SpeedDialProps {
 }
 
 /** A swing that carries the dial, between a snail and a swallow. */
-export function SpeedDial({ bounds, motion: { rate, songTime } }: SpeedDialProps): ReactNode {
+export function SpeedDial({
+  bounds,
+  motion: { rate, tempo, songTime },
+}: SpeedDialProps): ReactNode {
   const scale = bounds.width / SPEED_DIAL.width;
   const scaleRect = ({ x, y, width, height }: Rect): Rect => ({
     x: x * scale,
@@ -39,8 +35,12 @@ export function SpeedDial({ bounds, motion: { rate, songTime } }: SpeedDialProps
     width: width * scale,
     height: height * scale,
   });
-  const slowEmphasis = useEmphasis(rate, 'slow');
-  const fastEmphasis = useEmphasis(rate, 'fast');
+  const slowEmphasis = useDerivedValue<number>(() =>
+    withTiming(tempo.get() === 'slow' ? 1 : 0, FADE_TIMING),
+  );
+  const fastEmphasis = useDerivedValue<number>(() =>
+    withTiming(tempo.get() === 'fast' ? 1 : 0, FADE_TIMING),
+  );
   const needleAngle = useDerivedValue(() =>
     withTiming(
       rate.get() > 0 ? NEEDLE_ANGLE_PER_DOUBLING * Math.log2(rate.get()) : NEEDLE_REST_ANGLE,

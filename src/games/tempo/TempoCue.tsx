@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import { useBlink } from '../../animation/idleAnimations';
 import { tempoSprites } from '../../assets/images/tempo';
+import { Breathing } from '../../components/Breathing';
+import { PoseLayer } from '../../components/PoseLayer';
 import { Sprite } from '../../components/Sprite';
 import { WordLabel } from '../../components/WordLabel';
 import { getRectStyle, type Rect } from '../../layout/geometry';
@@ -12,8 +15,20 @@ const EMPHASIS_GROWTH = 0.22;
 
 /** `travel` is the amplitude of the animal's movement, as fractions of its size. */
 const CUES = {
-  slow: { asset: tempoSprites.snail, colour: NOTE_COLOURS.A4, travel: { x: 0.04, y: 0 } },
-  fast: { asset: tempoSprites.swallow, colour: NOTE_COLOURS.C4, travel: { x: 0.02, y: 0.06 } },
+  slow: {
+    asset: tempoSprites.snail,
+    eyelids: tempoSprites.snailEyelids,
+    characterIndex: 1,
+    colour: NOTE_COLOURS.A4,
+    travel: { x: 0.04, y: 0 },
+  },
+  fast: {
+    asset: tempoSprites.swallow,
+    eyelids: tempoSprites.swallowEyelids,
+    characterIndex: 2,
+    colour: NOTE_COLOURS.C4,
+    travel: { x: 0.02, y: 0.06 },
+  },
 };
 
 interface TempoCueProps {
@@ -29,7 +44,8 @@ interface TempoCueProps {
 /** The snail that stands for « lent », or the swallow that stands for « vite ». */
 export function TempoCue({ tempo, bounds, emphasis, phase }: TempoCueProps): ReactNode {
   const { t } = useTranslation();
-  const { asset, colour, travel } = CUES[tempo];
+  const { asset, eyelids, characterIndex, colour, travel } = CUES[tempo];
+  const blink = useBlink(characterIndex);
   const size = bounds.width;
 
   const animalStyle = useAnimatedStyle(() => {
@@ -42,18 +58,20 @@ export function TempoCue({ tempo, bounds, emphasis, phase }: TempoCueProps): Rea
       ],
     };
   });
-  const highlightStyle = useAnimatedStyle(() => ({ opacity: emphasis.get() }));
   const wordStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 1 + EMPHASIS_GROWTH * emphasis.get() }],
   }));
 
   return (
     <View style={getRectStyle(bounds)}>
-      <Animated.View style={[styles.glow, highlightStyle]}>
-        <Sprite asset={tempoSprites.glow} />
-      </Animated.View>
+      <View style={styles.glow}>
+        <PoseLayer asset={tempoSprites.glow} opacity={emphasis} />
+      </View>
       <Animated.View style={[styles.animal, animalStyle]}>
-        <Sprite asset={asset} />
+        <Breathing characterIndex={characterIndex}>
+          <Sprite asset={asset} />
+          <PoseLayer asset={eyelids} opacity={blink} />
+        </Breathing>
       </Animated.View>
       <Animated.View style={[styles.word, wordStyle]}>
         <WordLabel

@@ -58,4 +58,13 @@ describe('getTempoRange', () => {
   ])('puts rate %d in the %s range', (rate, expectedRange) => {
     expect(getTempoRange(rate)).toBe(expectedRange);
   });
+
+  it.each([
+    ['slow', 0.8, 'slow'],
+    ['slow', 0.81, 'medium'],
+    ['fast', 1.22, 'fast'],
+    ['fast', 1.21, 'medium'],
+  ] as const)('from the %s range, puts rate %d in the %s range', (current, rate, expectedRange) => {
+    expect(getTempoRange(rate, current)).toBe(expectedRange);
+  });
 });

@@ -10,6 +10,8 @@ export const MAX_RATE = 2;
 const SMOOTHING_WINDOW_MS = 300;
 const MAX_SLOW_RATE = 0.7;
 const MIN_FAST_RATE = 1.4;
+/** A range extends by this factor once it is entered, so an uneven turn does not flicker. */
+const RANGE_HYSTERESIS = 1.15;
 
 export type TempoRange = 'slow' | 'medium' | 'fast';
 
@@ -50,8 +52,9 @@ export function computeTempoRate(angularSpeed: number): number {
   return clamp(angularSpeed / NOMINAL_ANGULAR_SPEED, MIN_RATE, MAX_RATE);
 }
 
-export function getTempoRange(rate: number): TempoRange {
-  'worklet';
-  if (rate <= MAX_SLOW_RATE) return 'slow';
-  return rate >= MIN_FAST_RATE ? 'fast' : 'medium';
+export function getTempoRange(rate: number, currentRange?: TempoRange): TempoRange {
+  const maxSlowRate = MAX_SLOW_RATE * (currentRange === 'slow' ? RANGE_HYSTERESIS : 1);
+  const minFastRate = MIN_FAST_RATE / (currentRange === 'fast' ? RANGE_HYSTERESIS : 1);
+  if (rate <= maxSlowRate) return 'slow';
+  return rate >= minFastRate ? 'fast' : 'medium';
 }

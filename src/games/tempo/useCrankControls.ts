@@ -38,7 +38,7 @@ function turnHandle(
 
 /** A finger turns the crank from anywhere in the scene, so rough circles count. */
 export function useCrankControls(crank: Crank, motion: OrganMotion): CrankControls {
-  const song = useSongController(motion.rate);
+  const song = useSongController(motion);
   const [pointers] = useState(() => new CrankPointers());
   const [speedIndex, setSpeedIndex] = useState(STOPPED_SPEED_INDEX);
   const isAutomatic = speedIndex !== STOPPED_SPEED_INDEX;

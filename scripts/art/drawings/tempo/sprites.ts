@@ -3,7 +3,7 @@ import type { SpriteDefinition, SpriteDefinitions } from '../../spriteDefinition
 const ORGAN_GRINDER_SCALE = 1.45;
 const MAP_STOP_SCALE = 0.64;
 const COMPRESSION = { quality: 78, alphaQuality: 70 };
-const BEAR_PARTS = ['upperArm', 'forearm', 'legs', 'torso', 'head'];
+const BEAR_PARTS = ['upperArm', 'forearm', 'sleeve', 'legs', 'torso', 'head'];
 const ORGAN_PARTS = [
   'outerPipes',
   'middlePipes',
@@ -41,6 +41,7 @@ export const sprites: SpriteDefinitions = {
   flywheel: defineOrganGrinderPart('flywheel'),
   upperArm: defineOrganGrinderPart('upperArm'),
   forearm: defineOrganGrinderPart('forearm'),
+  sleeve: defineOrganGrinderPart('sleeve'),
   legs: defineOrganGrinderPart('legs'),
   torso: defineOrganGrinderPart('torso'),
   head: defineOrganGrinderPart('head'),
@@ -56,6 +57,8 @@ export const sprites: SpriteDefinitions = {
   needle: { drawing: 'speedDial.svg', scale: 1.4, parts: ['needle'], ...COMPRESSION },
   snail: { drawing: 'snail.svg', scale: 1.4, ...COMPRESSION },
   swallow: { drawing: 'swallow.svg', scale: 1.4, ...COMPRESSION },
+  snailEyelids: { drawing: 'snail.svg', scale: 1.4, parts: ['eyelids'], pose: 'blink' },
+  swallowEyelids: { drawing: 'swallow.svg', scale: 1.4, parts: ['eyelids'], pose: 'blink' },
   glow: { drawing: 'glow.svg', scale: 1, ...COMPRESSION },
   musicBox: { drawing: 'musicBox.svg', scale: 1.5, ...COMPRESSION },
   openMusicBox: { drawing: 'musicBox.svg', scale: 1.5, pose: 'open', ...COMPRESSION },
