@@ -11,10 +11,17 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'light',
   backgroundColor: PAGE_COLOUR,
-  ios: { bundleIdentifier: 'fr.volette.app', supportsTablet: true },
+  ios: {
+    bundleIdentifier: 'fr.volette.app',
+    supportsTablet: true,
+    infoPlist: { CFBundleDevelopmentRegion: 'fr' },
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: 'fr.volette.app',
     allowBackup: false,
+    // The system's back animation would leave the app before BackHandler can intercept it.
+    predictiveBackGestureEnabled: false,
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -37,6 +44,8 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-sqlite',
     ['expo-splash-screen', { backgroundColor: PAGE_COLOUR }],
+    './plugins/withAndroidBackupExclusion',
+    './plugins/withIosBackupExclusion',
   ],
 };
 

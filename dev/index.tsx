@@ -4,8 +4,10 @@ import { App } from '../App';
 import { createDeviceServices } from '../src/createDeviceServices';
 import { createInMemoryCrashReporter } from '../test/createInMemoryCrashReporter';
 import { ignoreRejectedPlayback } from './ignoreRejectedPlayback';
+import { preventClickThrough } from './preventClickThrough';
 
 ignoreRejectedPlayback();
+preventClickThrough();
 
 // expo-file-system, which holds the real crash queue, does not run in a browser.
 const services = createDeviceServices(createInMemoryCrashReporter());

@@ -3,6 +3,7 @@ import { createSeededRandom } from '../../test/createSeededRandom';
 import { AppDriver } from './AppDriver';
 import { AudioObserver } from './AudioObserver';
 import { installAudioProbe } from './installAudioProbe';
+import { ParentAreaDriver } from './parentArea';
 import { TouchScreen } from './TouchScreen';
 
 interface Fixtures {
@@ -12,6 +13,7 @@ interface Fixtures {
   touch: TouchScreen;
   audio: AudioObserver;
   app: AppDriver;
+  parentArea: ParentAreaDriver;
 }
 
 /** Every test fails on an uncaught error, and on a request to another origin. */
@@ -33,6 +35,8 @@ export const test = baseTest.extend<Fixtures>({
   touch: async ({ session }, runTest) => runTest(new TouchScreen(session)),
   audio: async ({ page }, runTest) => runTest(new AudioObserver(page)),
   app: async ({ page, session, touch }, runTest) => runTest(new AppDriver(page, session, touch)),
+  parentArea: async ({ page, app, touch }, runTest) =>
+    runTest(new ParentAreaDriver(page, app, touch)),
 });
 
 export { expect };

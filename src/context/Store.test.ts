@@ -165,6 +165,13 @@ it('stores the selected profile as lastProfileId', async () => {
   expect(repository.getStoredData().settings.lastProfileId).toBe(LEA.id);
 });
 
+it('ends guest play when the first profile is saved', async () => {
+  const store = new Store(createInMemoryRepository());
+  store.selectPlayer(null);
+  await store.saveProfile(LEA);
+  expect(store.getState().player).toBeNull();
+});
+
 it('has no player after the active profile is deleted', async () => {
   const { store } = await createLoadedStore();
   store.selectPlayer(LEA.id);

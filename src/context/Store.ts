@@ -76,24 +76,23 @@ export class Store {
   saveProfile = (fields: ProfileFields): Promise<boolean> => {
     const now = new Date().toISOString();
     const profile = { ...fields, createdAt: now, updatedAt: now };
-    return this.awaitWrite(this.repository.saveProfile(profile), () =>
-      this.setState({ data: updates.saveProfile(this.state.data, profile) }),
-    );
+    return this.applyAfterWrite(this.repository.saveProfile(profile), ({ data, player }) => ({
+      data: updates.saveProfile(data, profile),
+      // The first profile ends guest play, so that the Child Picker is shown next.
+      player: data.profiles.length === 0 ? null : player,
+    }));
   };
 
   deleteProfile = (profileId: string): Promise<boolean> =>
-    this.awaitWrite(this.repository.deleteProfile(profileId), () => {
-      const { data, player } = this.state;
-      this.setState({
-        data: updates.deleteProfile(data, profileId),
-        player: player?.profileId === profileId ? null : player,
-      });
-    });
+    this.applyAfterWrite(this.repository.deleteProfile(profileId), ({ data, player }) => ({
+      data: updates.deleteProfile(data, profileId),
+      player: player?.profileId === profileId ? null : player,
+    }));
 
   resetProgress = (profileId: string): Promise<boolean> =>
-    this.awaitWrite(this.repository.resetProgress(profileId), () =>
-      this.setState({ data: updates.resetProgress(this.state.data, profileId) }),
-    );
+    this.applyAfterWrite(this.repository.resetProgress(profileId), ({ data }) => ({
+      data: updates.resetProgress(data, profileId),
+    }));
 
   /** Adds to the active player's progress. For a guest, only marks the game as visited. */
   addProgress = (gameId: GameId, amounts: { visitCount: number; seconds: number }): void => {
@@ -120,6 +119,16 @@ export class Store {
   };
 
   dismissWriteFailure = (): void => this.setState({ hasWriteFailed: false });
+
+  /** For a parent's action. Its outcome replaces the failure notice, which the parent has seen. */
+  private applyAfterWrite(
+    write: Promise<Result>,
+    getChanges: (state: StoreState) => Partial<StoreState>,
+  ): Promise<boolean> {
+    return this.awaitWrite(write, () =>
+      this.setState({ ...getChanges(this.state), hasWriteFailed: false }),
+    );
+  }
 
   /** Resolves to false after a failure or a timeout. `onSuccess` also runs after a timeout. */
   private awaitWrite(write: Promise<Result>, onSuccess?: () => void): Promise<boolean> {

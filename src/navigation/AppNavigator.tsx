@@ -13,6 +13,7 @@ import { ChildPickerScreen } from '../screens/ChildPicker/ChildPickerScreen';
 import { ForestMapScreen } from '../screens/ForestMap/ForestMapScreen';
 import { ShownLeavesProvider } from '../screens/ForestMap/ShownLeavesContext';
 import { GameScreen } from '../screens/Game/GameScreen';
+import { GameGuideScreen } from '../screens/GameGuide/GameGuideScreen';
 import { LaunchScreen } from '../screens/Launch/LaunchScreen';
 import { ParentalGateScreen } from '../screens/ParentalGate/ParentalGateScreen';
 import { ParentAreaScreen } from '../screens/ParentArea/ParentAreaScreen';
@@ -81,6 +82,7 @@ export function AppNavigator(): ReactNode {
             <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
             <Stack.Screen name="ProfileProgress" component={ProfileProgressScreen} />
             <Stack.Screen name="ParentGuide" component={ParentGuideScreen} />
+            <Stack.Screen name="GameGuide" component={GameGuideScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
           </Stack.Navigator>
         </NavigationContainer>

@@ -24,6 +24,7 @@ export type RouteParams = {
   ProfileEditor: { profileId?: string };
   ProfileProgress: { profileId: string };
   ParentGuide: undefined;
+  GameGuide: { gameId: GameId };
   About: undefined;
 };
 export type RouteName = keyof RouteParams;
@@ -35,6 +36,7 @@ export const PARENT_ROUTES: readonly RouteName[] = [
   'ProfileEditor',
   'ProfileProgress',
   'ParentGuide',
+  'GameGuide',
   'About',
 ];
 

@@ -9,6 +9,8 @@ import { COLOURS, RADII, SPACING, TINTS } from './tokens';
 const VARIANTS = {
   primary: { face: COLOURS.primary, edge: COLOURS.primaryEdge, ink: COLOURS.onPrimary },
   secondary: { face: COLOURS.paper, edge: COLOURS.edge, ink: COLOURS.text },
+  /** Stands out on a card, whose face is the same paper as `secondary`. */
+  tinted: { face: COLOURS.page, edge: COLOURS.edge, ink: COLOURS.text },
   destructive: { face: TINTS.terracotta.surface, edge: COLOURS.edge, ink: TINTS.terracotta.ink },
 } as const;
 

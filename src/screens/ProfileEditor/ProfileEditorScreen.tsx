@@ -1,6 +1,121 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { BANNER_SUBJECT_HEIGHT, ClearingBanner } from '../../components/parents/ClearingBanner';
+import { ParentPage } from '../../components/parents/ParentPage';
+import { useStoreActions } from '../../context/storeHooks';
+import type { ScreenProps } from '../../navigation/routes';
+import { MAX_NAME_LENGTH } from '../../profiles/profileName';
+import { Button } from '../../ui/Button';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { TextField } from '../../ui/TextField';
+import { AvatarFields } from './AvatarFields';
+import { useFieldReveal } from './useFieldReveal';
+import { useProfileForm } from './useProfileForm';
 
-export function ProfileEditorScreen(): ReactNode {
-  return <View testID="screen-profile-editor" />;
+export function ProfileEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'ProfileEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { profileId } = route.params;
+  const { deleteProfile } = useStoreActions();
+  const { fields, initialName, hasChanges, nameError, changeFields, submitForm } =
+    useProfileForm(profileId);
+  const { scrollViewRef, handleFieldLayout, revealField } = useFieldReveal();
+  const [openDialog, setOpenDialog] = useState<'discard' | 'delete' | null>(null);
+
+  const closeDialog = (): void => setOpenDialog(null);
+  const closeEditor = (): void => {
+    closeDialog();
+    // A second tap, or a write that ends late, finds the editor already closed.
+    if (navigation.isFocused()) navigation.goBack();
+  };
+  const handleExit = (): void => {
+    Keyboard.dismiss();
+    if (hasChanges) setOpenDialog('discard');
+    else closeEditor();
+  };
+  const handleSave = async (): Promise<void> => {
+    Keyboard.dismiss();
+    const outcome = await submitForm();
+    if (outcome === 'invalid') revealField();
+    if (outcome === 'saved') closeEditor();
+  };
+  const handleDelete = async (): Promise<void> => {
+    closeDialog();
+    if (await deleteProfile(fields.id)) closeEditor();
+  };
+
+  return (
+    <ParentPage
+      testID="screen-profile-editor"
+      title={t(profileId === undefined ? 'parents.editor.createTitle' : 'parents.editor.editTitle')}
+      onExit={handleExit}
+      scrollViewRef={scrollViewRef}
+      footer={
+        <Button
+          testID="save-button"
+          icon="check"
+          label={t('parents.editor.save')}
+          onPress={handleSave}
+        />
+      }
+    >
+      <ClearingBanner>
+        <Avatar
+          birdColour={fields.birdColour}
+          avatarAnimal={fields.avatarAnimal}
+          size={BANNER_SUBJECT_HEIGHT}
+        />
+      </ClearingBanner>
+      <View onLayout={handleFieldLayout}>
+        <TextField
+          testID="name-input"
+          errorTestID="name-error"
+          label={t('parents.editor.name')}
+          error={
+            nameError && t(`parents.editor.nameErrors.${nameError}`, { maxLength: MAX_NAME_LENGTH })
+          }
+          value={fields.name}
+          onChangeText={(name) => changeFields({ name })}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+      </View>
+      <AvatarFields fields={fields} onChange={changeFields} />
+      {profileId !== undefined && (
+        <Button
+          testID="delete-button"
+          variant="destructive"
+          icon="trash"
+          label={t('parents.editor.delete')}
+          onPress={() => setOpenDialog('delete')}
+        />
+      )}
+      {openDialog === 'discard' && (
+        <ConfirmDialog
+          title={t('parents.editor.discardTitle')}
+          message={t('parents.editor.discardMessage')}
+          confirmLabel={t('parents.editor.discardConfirm')}
+          cancelLabel={t('parents.editor.discardCancel')}
+          onConfirm={closeEditor}
+          onCancel={closeDialog}
+        />
+      )}
+      {openDialog === 'delete' && (
+        <ConfirmDialog
+          title={t('parents.editor.deleteTitle', { name: initialName })}
+          message={t('parents.editor.deleteMessage')}
+          confirmLabel={t('parents.editor.delete')}
+          cancelLabel={t('parents.common.cancel')}
+          onConfirm={handleDelete}
+          onCancel={closeDialog}
+        />
+      )}
+    </ParentPage>
+  );
 }

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ANIMAL_SPRITES } from '../../components/animalSprites';
+import { StillBird } from '../../components/Bird/StillBird';
+import { Sprite } from '../../components/Sprite';
+import type { ProfileFields } from '../../context/Store';
+import { MIN_TARGET_SIZE } from '../../layout/touchTargets';
+import { ANIMALS, BIRD_COLOURS } from '../../profiles/childProfile';
+import { CHOICE_PICTURE_SIZE, PictureChoices } from './PictureChoices';
+
+const BIRD_BOUNDS = { x: 0, y: 0, width: CHOICE_PICTURE_SIZE, height: CHOICE_PICTURE_SIZE };
+/** Three to a line on a phone in portrait, and six elsewhere. */
+const MIN_ANIMAL_CHOICE_WIDTH = 88;
+
+interface AvatarFieldsProps {
+  fields: ProfileFields;
+  onChange(changes: Partial<ProfileFields>): void;
+}
+
+export function AvatarFields({ fields, onChange }: AvatarFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <PictureChoices
+        testIDPrefix="bird-colour"
+        label={t('parents.editor.birdColour')}
+        values={BIRD_COLOURS}
+        selectedValue={fields.birdColour}
+        onSelect={(birdColour) => onChange({ birdColour })}
+        getLabel={(colour) => t(`parents.editor.colours.${colour}`)}
+        renderPicture={(colour) => <StillBird colour={colour} bounds={BIRD_BOUNDS} />}
+        minChoiceWidth={MIN_TARGET_SIZE}
+      />
+      <PictureChoices
+        testIDPrefix="avatar-animal"
+        label={t('parents.editor.avatarAnimal')}
+        values={ANIMALS}
+        selectedValue={fields.avatarAnimal}
+        onSelect={(avatarAnimal) => onChange({ avatarAnimal })}
+        getLabel={(animal) => t(`common.animals.${animal}`)}
+        renderPicture={(animal) => <Sprite asset={ANIMAL_SPRITES[animal].badge} />}
+        minChoiceWidth={MIN_ANIMAL_CHOICE_WIDTH}
+      />
+    </>
+  );
+}

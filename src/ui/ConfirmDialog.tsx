@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Text } from './Text';
+import { COLOURS, RADII, SPACING } from './tokens';
+
+const MAX_DIALOG_WIDTH = 460;
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+/** Asks before an action that loses data. It is open while it is mounted. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactNode {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      // Without this, an iPhone rotates to portrait while a modal is open.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onCancel}
+    >
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.scrollContent}>
+        <Card testID="confirm-dialog" style={styles.dialog} onAccessibilityEscape={onCancel}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text colour={COLOURS.secondaryText}>{message}</Text>
+          <View style={styles.actions}>
+            <Button
+              testID="confirm-button"
+              variant="destructive"
+              label={confirmLabel}
+              onPress={onConfirm}
+            />
+            <Button testID="cancel-button" label={cancelLabel} onPress={onCancel} />
+          </View>
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: COLOURS.scrim },
+  scrollContent: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.lg,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: MAX_DIALOG_WIDTH,
+    padding: SPACING.lg,
+    gap: SPACING.sm,
+    borderRadius: RADII.panel,
+  },
+  actions: { marginTop: SPACING.sm, gap: SPACING.md },
+});
