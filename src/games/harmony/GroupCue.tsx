@@ -1,46 +1,28 @@
-import { memo, useEffect, useState, type ReactNode } from 'react';
-import { harmonySprites } from '../../assets/images/harmony';
-import { Sprite } from '../../components/Sprite';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Rect } from '../../layout/geometry';
+import { Card } from '../../ui/Card';
 import { FadingView } from './FadingView';
 import { GroupPicture } from './GroupPicture';
-import type { PlayedGroup } from './useOwlChoir';
+import type { OwlGroup } from './harmonyRules';
 
-const CUE_DURATION_MS = 3200;
 const CUE_GROUPS = ['duet', 'chord'] as const;
 
 interface GroupCueProps {
   bounds: Rect;
-  moonBounds: Rect;
-  lastGroup?: PlayedGroup;
+  /** A solo has no cue. */
+  group: OwlGroup;
 }
 
-/** Pictures and names the group that the child has just played, while the moon wakes to listen. */
-export const GroupCue = memo(function GroupCue({
-  bounds,
-  moonBounds,
-  lastGroup,
-}: GroupCueProps): ReactNode {
-  const [expiredGroup, setExpiredGroup] = useState<PlayedGroup>();
-  const visibleGroup = lastGroup === expiredGroup ? undefined : lastGroup?.group;
-
-  useEffect(() => {
-    if (!lastGroup) return undefined;
-    const timer = setTimeout(() => setExpiredGroup(lastGroup), CUE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [lastGroup]);
-
-  return (
-    <>
-      <FadingView bounds={moonBounds} isVisible={visibleGroup !== undefined}>
-        <Sprite asset={harmonySprites.moon} />
-        <Sprite asset={harmonySprites.moonSmilingFace} />
-      </FadingView>
-      {CUE_GROUPS.map((group) => (
-        <FadingView key={group} bounds={bounds} isVisible={group === visibleGroup}>
-          <GroupPicture group={group} />
-        </FadingView>
-      ))}
-    </>
-  );
+/** Pictures and names the group that the child has just played. */
+export const GroupCue = memo(function GroupCue({ bounds, group }: GroupCueProps): ReactNode {
+  return CUE_GROUPS.map((cueGroup) => (
+    <FadingView key={cueGroup} bounds={bounds} isVisible={cueGroup === group}>
+      <Card style={styles.card}>
+        <GroupPicture group={cueGroup} />
+      </Card>
+    </FadingView>
+  ));
 });
+
+const styles = StyleSheet.create({ card: { flex: 1, padding: 2 } });

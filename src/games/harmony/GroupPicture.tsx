@@ -6,17 +6,18 @@ import { WordLabel } from '../../components/WordLabel';
 import type { OwlGroup } from './harmonyRules';
 import { GROUP_SPRITES } from './owlSprites';
 
-/** One, two or three singing owls with their word. Fills a square parent. */
+/** One, two or three singing owls above their word. Takes its parent's width, from the bottom up. */
 export function GroupPicture({ group }: { group: OwlGroup }): ReactNode {
   const { t } = useTranslation();
+  const asset = GROUP_SPRITES[group];
   return (
-    <View style={styles.picture}>
-      <Sprite asset={GROUP_SPRITES[group]} />
+    <View style={styles.column}>
+      <View style={{ aspectRatio: asset.aspectRatio }}>
+        <Sprite asset={asset} />
+      </View>
       <WordLabel text={t(`harmony.groups.${group}`)} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  picture: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end' },
-});
+const styles = StyleSheet.create({ column: { flex: 1, justifyContent: 'flex-end' } });

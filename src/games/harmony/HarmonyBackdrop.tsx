@@ -5,15 +5,16 @@ import { useSceneFrame } from '../../components/useSceneFrame';
 import { computeSceneryLayout } from './sceneryLayout';
 
 export function HarmonyBackdrop(): ReactNode {
-  const { sky, moon, meadow, trunk, canopy } = computeSceneryLayout(useSceneFrame());
+  const { sky, clouds, meadow, grass, trunk, canopy } = computeSceneryLayout(useSceneFrame());
   return (
     <>
       <Sprite asset={harmonySprites.sky} bounds={sky} />
-      <Sprite asset={harmonySprites.moonHalo} bounds={moon} />
-      <Sprite asset={harmonySprites.moon} bounds={moon} />
-      <Sprite asset={harmonySprites.moonSleepingFace} bounds={moon} />
+      {clouds.map((bounds, index) => (
+        <Sprite key={index} asset={harmonySprites.cloud} bounds={bounds} />
+      ))}
       <Sprite asset={harmonySprites.meadow} bounds={meadow} />
       <Sprite asset={harmonySprites.trunk} bounds={trunk} />
+      <Sprite asset={harmonySprites.grass} bounds={grass} />
       <Sprite asset={harmonySprites.canopy} bounds={canopy} />
     </>
   );

@@ -1,35 +1,32 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { harmonySprites } from '../../assets/images/harmony';
-import type { VoiceId } from '../../audio/audioEngine';
 import { CompanionBird } from '../../components/Bird/CompanionBird';
-import { NoteLabel } from '../../components/NoteLabel';
 import { Sprite } from '../../components/Sprite';
 import { TouchSurface } from '../../components/TouchSurface';
 import { TouchTarget } from '../../components/TouchTarget';
 import { useSceneFrame } from '../../components/useSceneFrame';
 import { useHintGesture } from '../../guidance/GuidanceContext';
-import { createCentredRect, getCentre } from '../../layout/geometry';
+import { getCentre, getRectStyle } from '../../layout/geometry';
 import { CHORD_VOICINGS } from '../../music/chords';
-import type { Note } from '../../music/notes';
-import { FadingView } from './FadingView';
 import { GroupCue } from './GroupCue';
 import { computeHarmonyLayout } from './harmonyLayout';
-import { getHootKey } from './harmonyRules';
+import { Moon } from './Moon';
 import { Owl } from './Owl';
+import { OwlGlow } from './OwlGlow';
+import { OwlName } from './OwlName';
 import { computeSceneryLayout } from './sceneryLayout';
 import { StarGarland } from './StarGarland';
 import { useOwlChoir } from './useOwlChoir';
 
-const LABEL_AREA_SIZE = 96;
-
 export function HarmonyPlayArea(): ReactNode {
   const { t } = useTranslation();
   const frame = useSceneFrame();
-  const layout = useMemo(() => computeHarmonyLayout(frame), [frame]);
+  const { owls, branch, companion, cue } = useMemo(() => computeHarmonyLayout(frame), [frame]);
   const { moon } = useMemo(() => computeSceneryLayout(frame), [frame]);
-  const { owls } = layout;
-  const { voices, lastGroup, pointerHandlers, playNote } = useOwlChoir(owls);
+  const { recentGroup, pointerHandlers, playNote, getVoiceId } = useOwlChoir(owls);
+  const singers = owls.filter(({ note }) => getVoiceId(note) !== undefined);
 
   useHintGesture(() =>
     owls
@@ -37,32 +34,32 @@ export function HarmonyPlayArea(): ReactNode {
       .map(({ bounds }) => [getCentre(bounds)]),
   );
 
-  const getVoiceId = (note: Note): VoiceId | undefined =>
-    voices.find(({ key }) => key === getHootKey(note))?.id;
-  const isSinging = (note: Note): boolean => getVoiceId(note) !== undefined;
-  const singers = owls.filter(({ note }) => isSinging(note));
-
   return (
     <TouchSurface {...pointerHandlers}>
-      {owls.map(({ note, art }) => (
-        <FadingView
-          key={note}
-          bounds={createCentredRect(getCentre(art), art.width)}
-          isVisible={isSinging(note)}
-        >
-          <Sprite asset={harmonySprites.glow} />
-        </FadingView>
+      <Moon bounds={moon} isAwake={recentGroup !== 'solo'} />
+      {owls.map((owl) => (
+        <OwlGlow key={owl.note} owlBounds={owl.art} isSinging={singers.includes(owl)} />
       ))}
       <Sprite
         asset={frame.isPortrait ? harmonySprites.climbingBranch : harmonySprites.levelBranch}
-        bounds={layout.branch}
+        bounds={branch}
       />
-      <GroupCue bounds={layout.cue} moonBounds={moon} lastGroup={lastGroup} />
-      <CompanionBird bounds={layout.companion} />
-      {/* A lower owl is in front, so that no tail or foot covers a face. */}
-      {[...owls].reverse().map(({ note, art }) => (
-        <Owl key={note} note={note} bounds={art} voiceId={getVoiceId(note)} />
-      ))}
+      <View style={[styles.mirror, getRectStyle(companion)]}>
+        <CompanionBird bounds={{ ...companion, x: 0, y: 0 }} />
+      </View>
+      {/* A lower owl is in front, so that no tail covers a face. Side by side, a singer comes forward. */}
+      <View collapsable={false} style={styles.owls}>
+        {[...owls].reverse().map((owl) => (
+          <Owl
+            key={owl.note}
+            note={owl.note}
+            bounds={owl.art}
+            voiceId={getVoiceId(owl.note)}
+            isInFront={!frame.isPortrait && singers.includes(owl)}
+          />
+        ))}
+      </View>
+      <GroupCue bounds={cue} group={recentGroup} />
       {singers.slice(1).map((owl, index) => (
         <StarGarland
           key={owl.note}
@@ -71,14 +68,8 @@ export function HarmonyPlayArea(): ReactNode {
           scale={frame.controlScale}
         />
       ))}
-      {owls.map(({ note, label }) => (
-        <FadingView
-          key={note}
-          bounds={createCentredRect(label, LABEL_AREA_SIZE)}
-          isVisible={isSinging(note)}
-        >
-          <NoteLabel note={note} />
-        </FadingView>
+      {owls.map((owl) => (
+        <OwlName key={owl.note} owl={owl} isSinging={singers.includes(owl)} />
       ))}
       {owls.map(({ note, bounds }) => (
         <TouchTarget
@@ -95,3 +86,8 @@ export function HarmonyPlayArea(): ReactNode {
     </TouchSurface>
   );
 }
+
+const styles = StyleSheet.create({
+  mirror: { transform: [{ scaleX: -1 }], pointerEvents: 'none' },
+  owls: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});

@@ -1,6 +1,7 @@
 import { memo, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
+  interpolate,
   ReduceMotion,
   useAnimatedStyle,
   useDerivedValue,
@@ -25,8 +26,9 @@ const RELAX_TIMING = { duration: 520 };
 
 const BREATH_AMPLITUDE = 0.02;
 const STRETCH_AMPLITUDE = 0.1;
-const FOLDED_WING_ANGLE_DEGREES = -75;
-const FLAP_ANGLE_DEGREES = 16;
+/** The wing's angle when folded and when open. Any higher, it would cover a neighbour's face. */
+const WING_ANGLES_DEGREES = [-85, -28];
+const FLAP_ANGLE_DEGREES = 24;
 /** The folded wings give way to the open ones at this fraction of the opening. */
 const POSE_SWITCH_THRESHOLD = 0.1;
 
@@ -35,9 +37,10 @@ interface OwlProps {
   bounds: Rect;
   /** Set while the owl sings. A new id restarts the animation. */
   voiceId?: VoiceId;
+  isInFront: boolean;
 }
 
-export const Owl = memo(function Owl({ note, bounds, voiceId }: OwlProps): ReactNode {
+export const Owl = memo(function Owl({ note, bounds, voiceId, isInFront }: OwlProps): ReactNode {
   const sprites = getOwlSprites(note);
   const breath = useOscillation(NOTES.indexOf(note));
   const blink = useBlink(NOTES.indexOf(note));
@@ -66,7 +69,7 @@ export const Owl = memo(function Owl({ note, bounds, voiceId }: OwlProps): React
   }));
   const wingStyle = useAnimatedStyle(() => {
     const angle =
-      FOLDED_WING_ANGLE_DEGREES * (1 - opening.get()) + FLAP_ANGLE_DEGREES * stretch.get();
+      interpolate(opening.get(), [0, 1], WING_ANGLES_DEGREES) + FLAP_ANGLE_DEGREES * stretch.get();
     return { opacity: singingOpacity.get(), transform: [{ rotate: `${angle}deg` }] };
   });
 
@@ -76,7 +79,7 @@ export const Owl = memo(function Owl({ note, bounds, voiceId }: OwlProps): React
     </Animated.View>
   );
   return (
-    <Animated.View style={[styles.owl, getRectStyle(bounds), bodyStyle]}>
+    <Animated.View style={[styles.owl, getRectStyle(bounds), isInFront && styles.front, bodyStyle]}>
       {openWing}
       <View style={styles.mirror}>{openWing}</View>
       <Sprite asset={sprites.body} />
@@ -94,6 +97,7 @@ const SHOULDER_ORIGIN = '37% 63%';
 
 const styles = StyleSheet.create({
   owl: { transformOrigin: FEET_ORIGIN, pointerEvents: 'none' },
+  front: { zIndex: 1 },
   wing: { ...StyleSheet.absoluteFill, transformOrigin: SHOULDER_ORIGIN },
   mirror: { ...StyleSheet.absoluteFill, transform: [{ scaleX: -1 }] },
 });

@@ -11,16 +11,17 @@ interface StarGarlandProps {
   scale: number;
 }
 
-/** Links the note names of two owls that sing together. */
+/** Links the note names of two owls that sing together, with stars in both their colours. */
 export const StarGarland = memo(function StarGarland({
   lowerOwl,
   higherOwl,
   scale,
 }: StarGarlandProps): ReactNode {
+  const stars = [lowerOwl, higherOwl].map(({ note }) => harmonySprites[`star${note}`]);
   return (
     <View testID={`garland-${lowerOwl.note}-${higherOwl.note}`} style={styles.garland}>
       {computeGarlandStars(lowerOwl.label, higherOwl.label, scale).map((bounds, index) => (
-        <Sprite key={index} asset={harmonySprites.star} bounds={bounds} />
+        <Sprite key={index} asset={stars[index % stars.length]} bounds={bounds} />
       ))}
     </View>
   );

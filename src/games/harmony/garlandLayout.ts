@@ -7,10 +7,10 @@ import {
 } from '../../layout/geometry';
 
 const STAR_SPACING = 21;
-const STAR_SIZES = [28, 19];
+const STAR_SIZE = 27;
 const ARC_HEIGHT_RATIO = 0.16;
-const MIN_ARC_HEIGHT = 26;
-const MAX_ARC_HEIGHT = 52;
+const MIN_ARC_HEIGHT = 24;
+const MAX_ARC_HEIGHT = 32;
 
 /**
  * Returns the stars of an arc between two points, excluding both. The arc bends to the left of
@@ -33,6 +33,6 @@ export function computeGarlandStars(start: Point, end: Point, scale: number): Re
       x: start.x + direction.x * length * progress + direction.y * offset,
       y: start.y + direction.y * length * progress - direction.x * offset,
     };
-    return createCentredRect(centre, STAR_SIZES[index % STAR_SIZES.length] * scale);
+    return createCentredRect(centre, STAR_SIZE * scale);
   });
 }

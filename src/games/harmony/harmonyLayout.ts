@@ -34,10 +34,10 @@ export const OWL_DRAWING: Rect = { x: -300, y: -410, width: 600, height: 460 };
 // In composition units.
 const BRANCH_ROOT_X = -22;
 const COMPANION_SIZE = 80;
-const CUE_SIZE = 104;
 const PORTRAIT_CAPTION_SIZE: Size = { width: 184, height: 84 };
 
 const MARGIN = 8;
+const CUE_SIZE = 116;
 /** The smallest phone has no height to spare, but a tablet keeps the top owl clear of the buttons. */
 const TABLET_TOP_MARGIN = 60;
 
@@ -82,20 +82,24 @@ function computeOwlLayout(note: Note, composition: Composition, placement: Place
   };
 }
 
-function computeCompanionBounds({ safeArea }: SceneFrame, size: number): Rect {
-  return {
-    x: safeArea.x + safeArea.width - size - MARGIN,
-    y: safeArea.y + safeArea.height - size - MARGIN,
-    width: size,
-    height: size,
-  };
+function createSquareAtCorner(right: number, bottom: number, size: number): Rect {
+  return { x: right - size, y: bottom - size, width: size, height: size };
 }
 
-/** Above the bird in portrait, and on its left in landscape. */
-function computeCueBounds({ isPortrait }: SceneFrame, companion: Rect, size: number): Rect {
-  const right = isPortrait ? companion.x + companion.width : companion.x;
-  const bottom = isPortrait ? companion.y : companion.y + companion.height;
-  return { x: right - size, y: bottom - size, width: size, height: size };
+/** The bottom right corner, under the branch: the cue is above the bird, or else on her right. */
+function computeCornerLayout(
+  frame: SceneFrame,
+  scale: number,
+): Pick<HarmonyLayout, 'companion' | 'cue'> {
+  const { safeArea, isPortrait, controlScale } = frame;
+  const right = safeArea.x + safeArea.width - MARGIN;
+  const bottom = safeArea.y + safeArea.height - MARGIN;
+  const companionSize = COMPANION_SIZE * scale;
+  const cueSize = CUE_SIZE * controlScale;
+  return {
+    companion: createSquareAtCorner(isPortrait ? right : right - cueSize, bottom, companionSize),
+    cue: createSquareAtCorner(right, isPortrait ? bottom - companionSize : bottom, cueSize),
+  };
 }
 
 /** In portrait, the caption moves to the sky on the left of the climbing branch. */
@@ -109,13 +113,11 @@ export function computeHarmonyLayout(frame: SceneFrame): HarmonyLayout {
   const composition = frame.isPortrait ? PORTRAIT_COMPOSITION : LANDSCAPE_COMPOSITION;
   const placement = computePlacement(composition, frame);
   const { origin, scale } = placement;
-  const companion = computeCompanionBounds(frame, COMPANION_SIZE * scale);
   return {
     owls: NOTES.map((note) => computeOwlLayout(note, composition, placement)),
     branch: transformRect(composition.branch, placement),
     branchRootX: origin.x + BRANCH_ROOT_X * scale,
-    companion,
-    cue: computeCueBounds(frame, companion, CUE_SIZE * scale),
+    ...computeCornerLayout(frame, scale),
     captionArea: computeCaptionArea(frame, scale),
   };
 }

@@ -1,6 +1,7 @@
-import { useMemo, useState, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import type { VoiceId } from '../../audio/audioEngine';
 import { useSoundPlayer } from '../../audio/SoundProvider';
-import { createVoiceLimiter, type ActiveVoice } from '../../audio/voiceLimit';
+import { createVoiceLimiter } from '../../audio/voiceLimit';
 import { useGuidance } from '../../guidance/GuidanceContext';
 import type { Note } from '../../music/notes';
 import type { Pointer, PointerHandlers } from '../../touch/pointerTracker';
@@ -14,17 +15,29 @@ import {
 } from './harmonyRules';
 
 const GROUP_WORDS = { duet: 'narr_word_together', chord: 'narr_word_chord' } as const;
-
-/** A new object for each group that the child plays, so that an equal group shows its cue again. */
-export interface PlayedGroup {
-  group: Exclude<OwlGroup, 'solo'>;
-}
+const CUE_DURATION_MS = 3200;
 
 interface OwlChoir {
-  voices: readonly ActiveVoice[];
-  lastGroup?: PlayedGroup;
+  /** The group that the child has just played, or `solo` if there is none. */
+  recentGroup: OwlGroup;
   pointerHandlers: PointerHandlers;
   playNote(note: Note): void;
+  /** Returns `undefined` while the owl is silent. */
+  getVoiceId(note: Note): VoiceId | undefined;
+}
+
+/** Holds a group for `CUE_DURATION_MS` after the last time that it was reported. */
+function useRecentGroup(): [OwlGroup, (group: OwlGroup) => void] {
+  // A new object for each report, so that an equal group restarts the timer.
+  const [report, setReport] = useState<{ group: OwlGroup }>();
+
+  useEffect(() => {
+    if (!report) return undefined;
+    const timer = setTimeout(() => setReport(undefined), CUE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [report]);
+
+  return [report?.group ?? 'solo', (group) => setReport({ group })];
 }
 
 /** Turns fingers into hoots. An owl sings for as long as its voice sounds, whatever its finger does. */
@@ -34,7 +47,7 @@ export function useOwlChoir(owls: readonly OwlLayout[]): OwlChoir {
   const limiter = useMemo(() => createVoiceLimiter(soundPlayer), [soundPlayer]);
   const voices = useSyncExternalStore(limiter.subscribe, limiter.getVoices);
   const [notesByPointerId] = useState(() => new Map<number, Note>());
-  const [lastGroup, setLastGroup] = useState<PlayedGroup>();
+  const [recentGroup, reportGroup] = useRecentGroup();
 
   const playNote = (note: Note): void => limiter.play(getHootKey(note));
 
@@ -42,7 +55,7 @@ export function useOwlChoir(owls: readonly OwlLayout[]): OwlChoir {
     const soundingKeys = limiter.getVoices().map(({ key }) => key);
     const group = classifyGroup(countHeldSingers(notesByPointerId.values(), soundingKeys));
     if (group === 'solo') return;
-    setLastGroup({ group });
+    reportGroup(group);
     conceptNamer.nameConcept(GROUP_WORDS[group]);
   }
 
@@ -59,9 +72,9 @@ export function useOwlChoir(owls: readonly OwlLayout[]): OwlChoir {
   }
 
   return {
-    voices,
-    lastGroup,
+    recentGroup,
     playNote,
+    getVoiceId: (note) => voices.find(({ key }) => key === getHootKey(note))?.id,
     pointerHandlers: {
       onPointerDown: trackPointer,
       onPointerMove: trackPointer,

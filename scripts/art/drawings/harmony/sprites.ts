@@ -1,3 +1,5 @@
+import { NOTE_COLOURS } from '../../../../src/music/noteColours';
+import { NOTES, type Note } from '../../../../src/music/notes';
 import type { SpriteDefinition, SpriteDefinitions } from '../../spriteDefinition';
 
 /** Output pixels per drawing unit. The owls are drawn at one size and shown at graded sizes. */
@@ -27,20 +29,28 @@ function defineOwlSprites([name, scale]: [string, number]): [string, SpriteDefin
   ];
 }
 
+/** The star is drawn in the colour of E4. */
+function defineStarSprite(note: Note): [string, SpriteDefinition] {
+  const colourMap = { [NOTE_COLOURS.E4.pigment]: NOTE_COLOURS[note].pigment };
+  return [`star${note}`, { drawing: 'star.svg', scale: 0.9, alphaQuality: 70, colourMap }];
+}
+
 export const sprites: SpriteDefinitions = {
   ...Object.fromEntries(Object.entries(OWL_SCALES).flatMap(defineOwlSprites)),
+  ...Object.fromEntries(NOTES.map(defineStarSprite)),
 
-  sky: { drawing: 'sky.svg', scale: 0.9, quality: 70 },
-  meadow: { ...SCENERY_QUALITY, drawing: 'meadow.svg', scale: 1 },
-  trunk: { ...SCENERY_QUALITY, drawing: 'trunk.svg', scale: 0.95 },
+  sky: { drawing: 'sky.svg', scale: 0.8, quality: 84 },
+  meadow: { ...SCENERY_QUALITY, drawing: 'meadow.svg', scale: 0.9, parts: ['base'] },
+  grass: { ...SCENERY_QUALITY, drawing: 'meadow.svg', scale: 0.9, parts: ['foreground'] },
+  trunk: { ...SCENERY_QUALITY, drawing: 'trunk.svg', scale: 0.85 },
   canopy: { ...SCENERY_QUALITY, drawing: 'canopy.svg', scale: 0.9 },
   levelBranch: { ...SCENERY_QUALITY, drawing: 'levelBranch.svg', scale: 0.9 },
-  climbingBranch: { ...SCENERY_QUALITY, drawing: 'climbingBranch.svg', scale: 0.82 },
-  moon: { drawing: 'moon.svg', scale: 1.4, parts: ['base'] },
+  climbingBranch: { ...SCENERY_QUALITY, drawing: 'climbingBranch.svg', scale: 0.78 },
+  moon: { drawing: 'moon.svg', scale: 1.25, parts: ['base'] },
   moonHalo: { drawing: 'moon.svg', scale: 0.4, parts: ['halo'], alphaQuality: 100 },
-  moonSleepingFace: { drawing: 'moon.svg', scale: 1.4, parts: ['sleepingFace'] },
-  moonSmilingFace: { drawing: 'moon.svg', scale: 1.4, parts: ['smilingFace'] },
-  star: { drawing: 'star.svg', scale: 1 },
+  moonSleepingFace: { drawing: 'moon.svg', scale: 1.25, parts: ['sleepingFace'] },
+  moonSmilingFace: { drawing: 'moon.svg', scale: 1.25, parts: ['smilingFace'] },
+  cloud: { drawing: 'cloud.svg', scale: 0.9, quality: 74 },
   glow: { drawing: 'glow.svg', scale: 0.8, alphaQuality: 100 },
 
   bush: { ...SCENERY_QUALITY, drawing: 'bush.svg', scale: 1 },
