@@ -7,6 +7,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SceneFrameProvider } from './src/components/SceneFrameProvider';
 import { ServicesContext, useServices, type Services } from './src/context/ServicesContext';
 import { useIsStoreLoaded } from './src/context/storeHooks';
 import { StoreProvider } from './src/context/StoreContext';
@@ -25,9 +26,11 @@ export function App({ services }: { services: Services }): ReactNode {
           <ServicesContext value={services}>
             <StoreProvider repository={services.repository}>
               <PlayLimitProvider>
-                <StartupGate>
-                  <AppNavigator />
-                </StartupGate>
+                <SceneFrameProvider>
+                  <StartupGate>
+                    <AppNavigator />
+                  </StartupGate>
+                </SceneFrameProvider>
               </PlayLimitProvider>
             </StoreProvider>
           </ServicesContext>

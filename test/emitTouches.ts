@@ -6,7 +6,7 @@ import type { Pointer } from '../src/touch/pointerTracker';
 
 const TOUCH_EVENT_TYPES = { down: 1, move: 2, up: 3, cancel: 4 } as const;
 
-/** Sends one native touch event, for several fingers at once, to the screen's `TouchSurface`. */
+/** Sends one native touch event, for several fingers at once, to the open game's `TouchSurface`. */
 export async function emitTouches(
   type: keyof typeof TOUCH_EVENT_TYPES,
   pointers: Pointer[],
@@ -18,7 +18,7 @@ export async function emitTouches(
   }));
   await act(async () => {
     DeviceEventEmitter.emit('onGestureHandlerEvent', {
-      handlerTag: getByGestureTestId('touch-surface').handlerTag,
+      handlerTag: getByGestureTestId('touch-surface-Game').handlerTag,
       eventType: TOUCH_EVENT_TYPES[type],
       state: State.BEGAN,
       numberOfTouches: touches.length,

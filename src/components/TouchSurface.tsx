@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -17,6 +18,7 @@ export function TouchSurface({
   children,
 }: TouchSurfaceProps): ReactNode {
   const { activity } = useGuidance();
+  const routeName = useRoute().name;
   const gesture = useTouchGesture(
     {
       onPointerDown(pointer) {
@@ -29,7 +31,7 @@ export function TouchSurface({
       },
       onPointerEnd,
     },
-    'touch-surface',
+    `touch-surface-${routeName}`,
   );
 
   return (

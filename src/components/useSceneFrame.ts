@@ -1,13 +1,10 @@
-import { useMemo } from 'react';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { computeSceneFrame, type SceneFrame } from '../layout/sceneFrame';
+import { createContext } from 'react';
+import { useRequiredContext } from '../context/useRequiredContext';
+import type { SceneFrame } from '../layout/sceneFrame';
+
+export const SceneFrameContext = createContext<SceneFrame | null>(null);
 
 /** The result is referentially stable until the window or its insets change. */
 export function useSceneFrame(): SceneFrame {
-  const { width, height } = useSafeAreaFrame();
-  const { top, right, bottom, left } = useSafeAreaInsets();
-  return useMemo(
-    () => computeSceneFrame({ width, height }, { top, right, bottom, left }),
-    [width, height, top, right, bottom, left],
-  );
+  return useRequiredContext(SceneFrameContext, 'SceneFrameProvider');
 }
