@@ -1,10 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 import type { GameId } from '../../src/games/gameIds';
-import { getCentre, type Point } from '../../src/layout/geometry';
+import type { Point } from '../../src/layout/geometry';
 import type { AudioObserver } from './AudioObserver';
-import { getBounds, type TouchScreen } from './TouchScreen';
+import type { TouchScreen } from './TouchScreen';
+import { turnCrankWhile } from './turnCrank';
 
-interface PlayContext {
+export interface PlayContext {
   page: Page;
   touch: TouchScreen;
   audio: AudioObserver;
@@ -20,21 +21,11 @@ export const GAME_SOUND_PREFIXES: Record<GameId, string> = {
   memory: 'bird_',
 };
 
-/** Turns the crank about once a second for `durationMs`. */
-export async function turnCrank({ page, touch }: PlayContext, durationMs: number): Promise<void> {
-  const bounds = await getBounds(page.getByTestId('crank'));
-  const centre = getCentre(bounds);
-  const radius = bounds.width * 0.35;
-  const getPoint = (angle: number): Point => ({
-    x: centre.x + radius * Math.cos(angle),
-    y: centre.y + radius * Math.sin(angle),
-  });
-  const startTimeMs = Date.now();
-  await touch.press(getPoint(0));
-  while (Date.now() - startTimeMs < durationMs) {
-    await touch.move(getPoint(((Date.now() - startTimeMs) / 1000) * 2 * Math.PI));
-  }
-  await touch.lift();
+/** Turns the crank once a second for `durationMs`. */
+export function turnCrank(context: PlayContext, durationMs: number): Promise<void> {
+  return turnCrankWhile(context, { angularSpeed: 2 * Math.PI }, () =>
+    context.page.waitForTimeout(durationMs),
+  );
 }
 
 /** Returns the centre of the bubble nearest to the middle of the window, once there is one. */

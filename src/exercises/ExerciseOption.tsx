@@ -3,22 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { FADE_TIMING } from '../animation/fadeTiming';
 import { sharedSprites } from '../assets/images/shared';
-import type { SpriteAsset } from '../assets/spriteAsset';
 import { Sprite } from '../components/Sprite';
 import { fitRectInside } from '../layout/fitRect';
 import { getRectStyle } from '../layout/geometry';
 import { getRaisedStyle } from '../ui/getRaisedStyle';
+import { Icon } from '../ui/Icon';
 import { COLOURS, RADII } from '../ui/tokens';
 import type { ExerciseDefinition, RevealedOptionProps } from './exerciseDefinition';
 
-const SOUNDING_SCALE = 1.08;
+const SOUNDING_SCALE = 1.06;
 const BOTTOM_ANCHOR = { x: 0.5, y: 1 };
 
 interface ExerciseOptionProps extends RevealedOptionProps {
   definition: ExerciseDefinition;
   isRevealed: boolean;
   isAnswer: boolean;
-  cue: SpriteAsset;
 }
 
 /** One of the two choices. While it is hidden, nothing on screen depends on its sound. */
@@ -26,14 +25,13 @@ export function ExerciseOption({
   definition: { cover, RevealedOption },
   isRevealed,
   isAnswer,
-  cue,
   ...revealedProps
 }: ExerciseOptionProps): ReactNode {
   const { size, isSounding } = revealedProps;
   const square = { x: 0, y: 0, width: size, height: size };
-  const noteArea = { x: size * 0.7, y: -size * 0.06, width: size * 0.26, height: size * 0.26 };
-  const badgeBounds = { x: 0, y: -size * 0.06, width: size * 0.28, height: size * 0.28 };
-  const cueArea = { x: size * 0.035, y: size * 0.035, width: size * 0.21, height: size * 0.21 };
+  const noteArea = { x: size * 0.68, y: size * 0.06, width: size * 0.24, height: size * 0.24 };
+  const badgeSize = size * 0.22;
+  const badgeBounds = { x: size * 0.06, y: size * 0.08, width: badgeSize, height: badgeSize };
 
   const soundingStyle = useAnimatedStyle(() => ({
     transform: [{ scale: withTiming(isSounding ? SOUNDING_SCALE : 1, FADE_TIMING) }],
@@ -52,7 +50,7 @@ export function ExerciseOption({
         <RevealedOption {...revealedProps} isSounding={isSounding && isRevealed} />
         {isAnswer && (
           <View style={[styles.answerBadge, getRectStyle(badgeBounds)]}>
-            <Sprite asset={cue} bounds={fitRectInside(cueArea, cue.aspectRatio)} />
+            <Icon name="check" size={badgeSize * 0.62} colour={COLOURS.onPrimary} />
           </View>
         )}
       </View>
@@ -72,5 +70,10 @@ export function ExerciseOption({
 const styles = StyleSheet.create({
   option: { ...StyleSheet.absoluteFill, transformOrigin: 'bottom', pointerEvents: 'none' },
   layer: { ...StyleSheet.absoluteFill },
-  answerBadge: { ...getRaisedStyle(COLOURS.accent, COLOURS.accentEdge), borderRadius: RADII.pill },
+  answerBadge: {
+    ...getRaisedStyle(COLOURS.primary, COLOURS.primaryEdge),
+    borderRadius: RADII.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

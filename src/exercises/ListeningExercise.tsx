@@ -91,7 +91,6 @@ export function ListeningExercise({ definition, onEnd }: ListeningExerciseProps)
                 isSounding={audibleState === state && getSoundingIndex(state) === index}
                 isRevealed={isRevealed}
                 isAnswer={getAnswerIndex(state) === index}
-                cue={question.cue}
               />
             </TouchTarget>
           );

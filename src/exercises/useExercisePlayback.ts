@@ -7,12 +7,13 @@ import type { ExerciseQuestion, ExerciseSound } from './exerciseDefinition';
 import {
   getAnswerIndex,
   getOptionPole,
-  getSoundingIndex,
+  type OptionIndex,
   type ExerciseState,
 } from './exerciseRules';
 
 const SILENCE_BEFORE_SOUND_MS = 700;
-const END_DISPLAY_MS = 2000;
+/** Lets the chime finish when narration is off. */
+const MIN_FEEDBACK_DURATION_MS = 1000;
 
 type Cancel = () => void;
 
@@ -35,9 +36,20 @@ function playAfterSilence(
   };
 }
 
-function speakLine(narrator: Narrator, line: NarrationKey, onEnd: () => void): Cancel {
+/** Speaks `line`, and calls `onEnd` once it is over and `minDurationMs` has passed. */
+function speakLine(
+  narrator: Narrator,
+  line: NarrationKey,
+  minDurationMs: number,
+  onEnd: () => void,
+): Cancel {
   narrator.speak(line);
-  return narrator.waitForSilence(onEnd);
+  let cancelWait: Cancel | undefined;
+  const timer = setTimeout(() => (cancelWait = narrator.waitForSilence(onEnd)), minDurationMs);
+  return () => {
+    clearTimeout(timer);
+    cancelWait?.();
+  };
 }
 
 interface ExercisePlaybackOptions {
@@ -58,37 +70,35 @@ export function useExercisePlayback({
   const { narrator } = useGuidance();
   const isSceneRunning = useIsSceneRunning();
 
-  const startStep = useEffectEvent((stepState: ExerciseState): Cancel | undefined => {
-    const soundingIndex = getSoundingIndex(stepState);
-    if (soundingIndex !== null) {
-      narrator.stop();
-      const sound = stepState.pair[getOptionPole(stepState, soundingIndex, question.answer)];
-      return playAfterSilence(soundPlayer, sound, onSoundStart, onStepEnd);
+  const playOption = (optionIndex: OptionIndex): Cancel => {
+    narrator.stop();
+    const sound = state.pair[getOptionPole(state, optionIndex, question.answer)];
+    return playAfterSilence(soundPlayer, sound, onSoundStart, onStepEnd);
+  };
+
+  const giveFeedback = (line: NarrationKey, hasChime: boolean): Cancel => {
+    if (hasChime) soundPlayer.play('sfx_success');
+    return speakLine(narrator, line, MIN_FEEDBACK_DURATION_MS, onStepEnd);
+  };
+
+  const startStep = useEffectEvent(({ step, chosenIndex }: ExerciseState): Cancel | undefined => {
+    switch (step) {
+      case 'intro':
+        return speakLine(narrator, 'narr_exercise_intro', 0, onStepEnd);
+      case 'first':
+        return playOption(0);
+      case 'second':
+        return playOption(1);
+      case 'question':
+        narrator.speak(question.line);
+        return undefined;
+      case 'feedback':
+        return chosenIndex === getAnswerIndex(state)
+          ? giveFeedback('narr_exercise_correct', true)
+          : giveFeedback('narr_exercise_listen_again', false);
+      case 'end':
+        return giveFeedback('narr_exercise_end', true);
     }
-    if (stepState.step === 'intro') return speakLine(narrator, 'narr_exercise_intro', onStepEnd);
-    if (stepState.step === 'feedback') {
-      const isCorrect = stepState.chosenIndex === getAnswerIndex(stepState);
-      return speakLine(
-        narrator,
-        isCorrect ? 'narr_exercise_correct' : 'narr_exercise_listen_again',
-        onStepEnd,
-      );
-    }
-    if (stepState.step === 'question') {
-      narrator.speak(question.line);
-      return undefined;
-    }
-    soundPlayer.play('sfx_success');
-    narrator.speak('narr_exercise_end');
-    let cancelWait: Cancel | undefined;
-    const timer = setTimeout(
-      () => (cancelWait = narrator.waitForSilence(onStepEnd)),
-      END_DISPLAY_MS,
-    );
-    return () => {
-      clearTimeout(timer);
-      cancelWait?.();
-    };
   });
 
   useEffect(() => (isSceneRunning ? startStep(state) : undefined), [state, isSceneRunning]);

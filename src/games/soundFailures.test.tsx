@@ -1,0 +1,75 @@
+import { render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { createFakeAudioBackend } from '../../test/createFakeAudioBackend';
+import { createInMemoryCrashReporter } from '../../test/createInMemoryCrashReporter';
+import { createInMemoryRepository } from '../../test/createInMemoryRepository';
+import { activate, advanceTime, navigateThrough } from '../../test/renderApp';
+import { createAudioEngine } from '../audio/createAudioEngine';
+import { SOUND_MANIFEST, type SoundKey } from '../audio/soundManifest';
+import type { GameId } from './gameIds';
+import { GAMES } from './registry';
+
+const MAIN_TARGETS: Record<GameId, RegExp> = {
+  tempo: /^crank$/,
+  pitch: /^spider-(\d|web)$/,
+  harmony: /^owl-/,
+  dynamics: /^bubble-/,
+  rhythm: /^start-flag$/,
+  memory: /^memory-bird-/,
+};
+
+const CASES = Object.values(GAMES).flatMap((game) =>
+  [...game.soundKeys, game.introLine, game.instructionLine].map((failingKey) => ({
+    gameId: game.id,
+    failingKey,
+  })),
+);
+
+/** The real engine. One file cannot be opened, and no other player ever reports its end. */
+function createFailingEngine(failingKey: SoundKey) {
+  const backend = createFakeAudioBackend();
+  const failingAsset = { ...SOUND_MANIFEST[failingKey], file: -1 };
+  jest.replaceProperty(SOUND_MANIFEST, failingKey, failingAsset as never);
+  return createAudioEngine({
+    ...backend,
+    createPlayer(file) {
+      if (file === failingAsset.file) throw new Error('Cannot open the file.');
+      return backend.createPlayer(file);
+    },
+  });
+}
+
+/** The repeat button is enabled whenever no race or sequence is playing. */
+function waitForChildsTurn() {
+  return screen.findByRole(
+    'button',
+    { name: 'Répéter la consigne', disabled: false },
+    { timeout: 30_000, interval: 1000 },
+  );
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
+it.each(CASES)('$gameId stays playable without $failingKey', async ({ gameId, failingKey }) => {
+  const audioEngine = createFailingEngine(failingKey);
+  const play = jest.spyOn(audioEngine, 'play');
+  const services = {
+    audioEngine,
+    repository: createInMemoryRepository(),
+    crashReporter: createInMemoryCrashReporter(),
+  };
+  render(<App services={services} />);
+  await advanceTime(3000);
+  await navigateThrough('play-button', 'forest-map');
+  await navigateThrough(`map-stop-${gameId}`, gameId);
+  await waitForChildsTurn();
+
+  screen.getAllByTestId(MAIN_TARGETS[gameId]).forEach((target) => activate(target));
+  await advanceTime(1000);
+
+  expect(await waitForChildsTurn()).toBeOnTheScreen();
+  expect(play.mock.calls.filter(([key]) => GAMES[gameId].soundKeys.includes(key))).not.toEqual([]);
+});
