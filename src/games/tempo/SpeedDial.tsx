@@ -5,6 +5,7 @@ import { FADE_TIMING } from '../../animation/fadeTiming';
 import { tempoSprites } from '../../assets/images/tempo';
 import { Sprite } from '../../components/Sprite';
 import { getRectStyle, type Rect } from '../../layout/geometry';
+import { mapRect } from '../../layout/mapRect';
 import { RADIANS_PER_DEGREE, ROPE, SPEED_DIAL } from './artGeometry';
 import { RotatingPart } from './RotatingPart';
 import { TempoCue } from './TempoCue';
@@ -28,13 +29,7 @@ export function SpeedDial({
   bounds,
   motion: { rate, tempo, songTime },
 }: SpeedDialProps): ReactNode {
-  const scale = bounds.width / SPEED_DIAL.width;
-  const scaleRect = ({ x, y, width, height }: Rect): Rect => ({
-    x: x * scale,
-    y: y * scale,
-    width: width * scale,
-    height: height * scale,
-  });
+  const scaleRect = (rect: Rect): Rect => mapRect(rect, { ...bounds, x: 0, y: 0 }, SPEED_DIAL);
   const slowEmphasis = useDerivedValue<number>(() =>
     withTiming(tempo.get() === 'slow' ? 1 : 0, FADE_TIMING),
   );
