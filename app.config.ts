@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const PAGE_COLOUR = '#f6efdf';
+const ICON_DIRECTORY = './src/assets/appIcon';
 
 const config: ExpoConfig = {
   name: 'Volette',
@@ -11,6 +12,7 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'light',
   backgroundColor: PAGE_COLOUR,
+  icon: `${ICON_DIRECTORY}/icon.png`,
   ios: {
     bundleIdentifier: 'fr.volette.app',
     supportsTablet: true,
@@ -19,6 +21,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: 'fr.volette.app',
+    adaptiveIcon: {
+      foregroundImage: `${ICON_DIRECTORY}/adaptiveForeground.png`,
+      backgroundImage: `${ICON_DIRECTORY}/adaptiveBackground.png`,
+      monochromeImage: `${ICON_DIRECTORY}/monochrome.png`,
+    },
     allowBackup: false,
     // The system's back animation would leave the app before BackHandler can intercept it.
     predictiveBackGestureEnabled: false,
@@ -43,7 +50,10 @@ const config: ExpoConfig = {
     'expo-asset',
     'expo-font',
     'expo-sqlite',
-    ['expo-splash-screen', { backgroundColor: PAGE_COLOUR }],
+    [
+      'expo-splash-screen',
+      { backgroundColor: PAGE_COLOUR, image: `${ICON_DIRECTORY}/splash.png`, imageWidth: 180 },
+    ],
     './plugins/withAndroidBackupExclusion',
     './plugins/withIosBackupExclusion',
   ],
