@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { harmonySprites } from '../../assets/images/harmony';
+import { Sprite } from '../../components/Sprite';
 import type { Rect } from '../../layout/geometry';
-import { Card } from '../../ui/Card';
 import { FadingView } from './FadingView';
 import { GroupPicture } from './GroupPicture';
 import type { OwlGroup } from './harmonyRules';
@@ -18,11 +19,14 @@ interface GroupCueProps {
 export const GroupCue = memo(function GroupCue({ bounds, group }: GroupCueProps): ReactNode {
   return CUE_GROUPS.map((cueGroup) => (
     <FadingView key={cueGroup} bounds={bounds} isVisible={cueGroup === group}>
-      <Card style={styles.card}>
+      <Sprite asset={harmonySprites.cuePaper} />
+      <View style={styles.content}>
         <GroupPicture group={cueGroup} />
-      </Card>
+      </View>
     </FadingView>
   ));
 });
 
-const styles = StyleSheet.create({ card: { flex: 1, padding: 2 } });
+const styles = StyleSheet.create({
+  content: { flex: 1, paddingHorizontal: '4%', paddingBottom: '4%' },
+});

@@ -6,10 +6,10 @@ import {
   type Rect,
 } from '../../layout/geometry';
 
-const STAR_SPACING = 21;
+const STAR_SPACING = 20;
 const STAR_SIZE = 27;
 const ARC_HEIGHT_RATIO = 0.16;
-const MIN_ARC_HEIGHT = 24;
+const MIN_ARC_HEIGHT = 28;
 const MAX_ARC_HEIGHT = 32;
 
 /**

@@ -42,18 +42,18 @@ export const LANDSCAPE_COMPOSITION: Composition = {
 };
 
 export const PORTRAIT_COMPOSITION: Composition = {
-  bounds: { x: -48, y: -456, width: 336, height: 520 },
-  anchor: { x: 0.5, y: 0.25 },
+  bounds: { x: -60, y: -456, width: 348, height: 520 },
+  anchor: { x: 0.5, y: 0.3 },
   branch: { x: -64, y: -470, width: 384, height: 590 },
   targetSize: { width: 66, height: 64 },
   perches: {
-    C4: { target: { x: 0, y: 0 }, feetY: 52, owlScale: 0.3, label: { x: -12, y: -80 } },
-    D4: { target: { x: 66, y: -40 }, feetY: 10, owlScale: 0.275, label: { x: 32, y: -108 } },
-    E4: { target: { x: 108, y: -104 }, feetY: -57, owlScale: 0.26, label: { x: 62, y: -158 } },
-    F4: { target: { x: 144, y: -168 }, feetY: -124, owlScale: 0.25, label: { x: 94, y: -212 } },
-    G4: { target: { x: 175, y: -232 }, feetY: -191, owlScale: 0.245, label: { x: 124, y: -264 } },
-    A4: { target: { x: 202, y: -296 }, feetY: -258, owlScale: 0.235, label: { x: 150, y: -320 } },
-    B4: { target: { x: 226, y: -360 }, feetY: -325, owlScale: 0.21, label: { x: 172, y: -376 } },
-    C5: { target: { x: 248, y: -424 }, feetY: -392, owlScale: 0.185, label: { x: 194, y: -430 } },
+    C4: { target: { x: -10, y: 4 }, feetY: 55, owlScale: 0.28, label: { x: -14, y: -68 } },
+    D4: { target: { x: 66, y: -40 }, feetY: 10, owlScale: 0.255, label: { x: 34, y: -102 } },
+    E4: { target: { x: 108, y: -104 }, feetY: -57, owlScale: 0.245, label: { x: 62, y: -158 } },
+    F4: { target: { x: 144, y: -168 }, feetY: -124, owlScale: 0.24, label: { x: 94, y: -212 } },
+    G4: { target: { x: 175, y: -232 }, feetY: -191, owlScale: 0.235, label: { x: 124, y: -264 } },
+    A4: { target: { x: 202, y: -296 }, feetY: -258, owlScale: 0.225, label: { x: 150, y: -320 } },
+    B4: { target: { x: 226, y: -360 }, feetY: -325, owlScale: 0.205, label: { x: 172, y: -376 } },
+    C5: { target: { x: 248, y: -424 }, feetY: -392, owlScale: 0.18, label: { x: 194, y: -430 } },
   },
 };

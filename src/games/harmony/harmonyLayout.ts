@@ -1,5 +1,5 @@
 import { fitRectInside } from '../../layout/fitRect';
-import { createCentredRect, type Point, type Rect, type Size } from '../../layout/geometry';
+import { createCentredRect, type Point, type Rect } from '../../layout/geometry';
 import type { SceneFrame } from '../../layout/sceneFrame';
 import { NOTES, type Note } from '../../music/notes';
 import {
@@ -34,10 +34,10 @@ export const OWL_DRAWING: Rect = { x: -300, y: -410, width: 600, height: 460 };
 // In composition units.
 const BRANCH_ROOT_X = -22;
 const COMPANION_SIZE = 80;
-const PORTRAIT_CAPTION_SIZE: Size = { width: 184, height: 84 };
+const PORTRAIT_CAPTION_WIDTH = 208;
 
 const MARGIN = 8;
-const CUE_SIZE = 116;
+const CUE_SIZE = 120;
 /** The smallest phone has no height to spare, but a tablet keeps the top owl clear of the buttons. */
 const TABLET_TOP_MARGIN = 60;
 
@@ -102,22 +102,28 @@ function computeCornerLayout(
   };
 }
 
-/** In portrait, the caption moves to the sky on the left of the climbing branch. */
-function computeCaptionArea({ isPortrait, captionArea }: SceneFrame, scale: number): Rect {
-  if (!isPortrait) return captionArea;
-  const { width, height } = PORTRAIT_CAPTION_SIZE;
-  return { ...captionArea, width: width * scale, height };
+/** Left of the climbing branch in portrait. In landscape, beside the bird and clear of the moon. */
+function computeCaptionArea(frame: SceneFrame, scale: number, companion: Rect): Rect {
+  const { isPortrait, captionArea, leadingButton } = frame;
+  if (isPortrait) {
+    return { ...captionArea, width: PORTRAIT_CAPTION_WIDTH * scale, height: leadingButton.height };
+  }
+  const { height } = captionArea;
+  const x = leadingButton.x;
+  return { x, y: companion.y + companion.height + MARGIN - height, width: companion.x - x, height };
 }
 
 export function computeHarmonyLayout(frame: SceneFrame): HarmonyLayout {
   const composition = frame.isPortrait ? PORTRAIT_COMPOSITION : LANDSCAPE_COMPOSITION;
   const placement = computePlacement(composition, frame);
   const { origin, scale } = placement;
+  const { companion, cue } = computeCornerLayout(frame, scale);
   return {
     owls: NOTES.map((note) => computeOwlLayout(note, composition, placement)),
     branch: transformRect(composition.branch, placement),
     branchRootX: origin.x + BRANCH_ROOT_X * scale,
-    ...computeCornerLayout(frame, scale),
-    captionArea: computeCaptionArea(frame, scale),
+    companion,
+    cue,
+    captionArea: computeCaptionArea(frame, scale, companion),
   };
 }

@@ -27,8 +27,8 @@ const LANDSCAPE_RATIOS = {
   skyHeight: 0.72,
   canopyWidth: 0.42,
   clouds: [
-    { x: 0.38, y: 0.27, width: 0.2 },
-    { x: 0.86, y: 0.26, width: 0.16 },
+    { x: 0.42, y: 0.17, width: 0.2 },
+    { x: 0.84, y: 0.24, width: 0.16 },
   ],
 };
 
@@ -46,7 +46,7 @@ function computeMoonBounds(frame: SceneFrame, { owls, branchRootX }: HarmonyLayo
   const freeLength = frame.isPortrait ? label.x - branchRootX : label.y;
   const centre = frame.isPortrait
     ? { x: branchRootX + freeLength * 0.42, y: label.y - freeLength * 0.1 }
-    : { x: frame.width * 0.66, y: freeLength * 0.48 };
+    : { x: frame.width * 0.6, y: freeLength * 0.48 };
   return createCentredRect(centre, freeLength * MOON_SIZE_RATIO * MOON_HALO_RATIO);
 }
 
