@@ -8,7 +8,7 @@ import { Sprite } from '../../components/Sprite';
 import { getRectStyle, type Rect } from '../../layout/geometry';
 import type { NoteValue } from '../../music/noteValues';
 import { computeFootprints } from './footprintLayout';
-import type { Hop } from './hopMotion';
+import type { Hop } from './hopRules';
 import { getLaneSprite } from './laneSprites';
 import type { LaneLayout } from './rhythmLayout';
 

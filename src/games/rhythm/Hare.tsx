@@ -16,7 +16,7 @@ import { Sprite } from '../../components/Sprite';
 import { createCentredRect, getRectStyle, type Point } from '../../layout/geometry';
 import { NOTE_VALUES, type NoteValue } from '../../music/noteValues';
 import { computePosture, getHareDrawingBounds, HARE_DRAWING } from './hareDrawing';
-import { computeLift, type HarePose, type Hop } from './hopMotion';
+import { computeLift, type HarePose, type Hop } from './hopRules';
 import { getLaneSprite } from './laneSprites';
 
 /** In user units of the drawing. */

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { RACE_DURATION_MS } from '../../music/noteValues';
 import { Footprints } from './Footprints';
-import { computeHop } from './hopMotion';
-import { LaneSign } from './LaneSign';
+import { HopCountRosette } from './HopCountRosette';
+import { computeHop } from './hopRules';
 import { PREVIEW_DURATION_MS } from './RacePlayer';
 import { RacingHare } from './RacingHare';
 import type { LaneLayout } from './rhythmLayout';
-import { Track } from './Track';
 
 interface LaneProps {
   lane: LaneLayout;
@@ -38,9 +37,7 @@ export function Lane({
 
   return (
     <>
-      <LaneSign lane={lane} hop={visibleHop} isMuted={isMuted} isCounted={isCounted} />
-      <Track lane={lane} />
-      <Footprints lane={lane} raceHop={raceHop} />
+      <HopCountRosette lane={lane} isVisible={isCounted} />
       <RacingHare
         lane={lane}
         raceHop={raceHop}
@@ -49,6 +46,7 @@ export function Lane({
         isHighlighted={isHighlighted}
         onToggle={onToggle}
       />
+      <Footprints lane={lane} raceHop={raceHop} />
     </>
   );
 }

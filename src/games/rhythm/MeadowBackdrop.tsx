@@ -5,14 +5,15 @@ import { Sprite } from '../../components/Sprite';
 import { useSceneFrame } from '../../components/useSceneFrame';
 import { fitRectOver } from '../../layout/fitRect';
 import type { Rect } from '../../layout/geometry';
+import type { NoteValue } from '../../music/noteValues';
 import { getLaneSprite } from './laneSprites';
 import { MirroredSprite } from './MirroredSprite';
 import { computeRhythmLayout, type LaneLayout } from './rhythmLayout';
 
 /** The meadow's wavy top edge overlaps the sky by this fraction of the window's short side. */
 const HORIZON_OVERLAP_RATIO = 0.07;
-/** Relative to the track's height. */
-const VERGE_HEIGHT_RATIO = 1.65;
+/** Relative to the track's height. The flowers between the tracks are low, so that the hares stand out. */
+const VERGE_HEIGHT_RATIOS: Record<NoteValue, number> = { half: 1.3, quarter: 0.8, eighth: 0.9 };
 const VERGE_OVERLAP_RATIO = 0.06;
 /** Breaks the symmetry of the mirrored corners. */
 const RIGHT_CORNER_SIZE_RATIO = 0.72;
@@ -56,7 +57,7 @@ interface VergeProps {
 /** A row of the lane's flowers. Every other tile is mirrored, which hides the repetition. */
 function Verge({ lane: { noteValue, track }, laneIndex, windowWidth }: VergeProps): ReactNode {
   const asset = getLaneSprite(noteValue, 'Verge');
-  const height = track.height * VERGE_HEIGHT_RATIO;
+  const height = track.height * VERGE_HEIGHT_RATIOS[noteValue];
   const width = height * asset.aspectRatio;
   const tileSpacing = width * (1 - VERGE_OVERLAP_RATIO);
   const firstX = -tileSpacing * (0.05 + 0.2 * laneIndex);
@@ -86,7 +87,10 @@ function CornerPair({ asset, width, edge }: CornerPairProps): ReactNode {
   return (
     <>
       <Sprite asset={asset} bounds={getBounds(0, width)} />
-      <MirroredSprite asset={asset} bounds={getBounds(frame.width - rightWidth, rightWidth)} />
+      <MirroredSprite
+        asset={asset}
+        bounds={getBounds(Math.ceil(frame.width - rightWidth), rightWidth)}
+      />
     </>
   );
 }

@@ -5,19 +5,23 @@ import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-rean
 import { rhythmSprites } from '../../assets/images/rhythm';
 import { Sprite } from '../../components/Sprite';
 import { TouchTarget } from '../../components/TouchTarget';
-import { createCentredRect, type Point, type Rect } from '../../layout/geometry';
+import { fitRectInside } from '../../layout/fitRect';
+import { createCentredRect, getRectStyle, type Point, type Rect } from '../../layout/geometry';
 import { Hare } from './Hare';
 import { computePosture } from './hareDrawing';
-import type { Hop } from './hopMotion';
+import type { Hop } from './hopRules';
+import { getLaneSprite } from './laneSprites';
 import { Reveal } from './Reveal';
 import type { LaneLayout } from './rhythmLayout';
 
 /** Relative to the forepaws, in user units of the hare's drawing. */
-const GLOW = { x: -90, y: -220, size: 680 };
-const MUTE_BADGE = { x: -270, y: -330 };
+const GLOW = { x: -70, y: -220, size: 640 };
+/** Above the hare's back: its note while it sounds, or the mute badge. */
+const BADGE = { x: -290, y: -380 };
 /** Relative to the track's height. */
-const MUTE_BADGE_SIZE_RATIO = 0.8;
-const MIN_MUTE_BADGE_SIZE = 34;
+const BADGE_SIZE_RATIO = 0.8;
+const MIN_BADGE_SIZE = 34;
+const NOTE_SHRINKAGE = 0.3;
 
 interface RacingHareProps {
   lane: LaneLayout;
@@ -43,11 +47,17 @@ export function RacingHare({
   const runStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: raceHop.get().runProgress * runLength }],
   }));
-  const muteBadgeStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: isMuted ? computePosture(noteValue, visibleHop.get()).offsetY * hareScale : 0 },
-    ],
+  const badgeStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: computePosture(noteValue, visibleHop.get()).offsetY * hareScale }],
   }));
+  const noteStyle = useAnimatedStyle(() => {
+    const { pose, flightProgress } = visibleHop.get();
+    const isSounding = !isMuted && (pose === 'stretch' || pose === 'land');
+    return {
+      opacity: isSounding ? 1 - flightProgress ** 4 : 0,
+      transform: [{ scale: 1 - NOTE_SHRINKAGE * flightProgress }],
+    };
+  });
 
   const forepaws = { x: start.x - hare.x, y: start.y - hare.y };
   const createSquare = (offset: Point, size: number): Rect =>
@@ -55,7 +65,9 @@ export function RacingHare({
       { x: forepaws.x + offset.x * hareScale, y: forepaws.y + offset.y * hareScale },
       size,
     );
-  const muteBadgeSize = Math.max(track.height * MUTE_BADGE_SIZE_RATIO, MIN_MUTE_BADGE_SIZE);
+  const badgeSize = Math.max(track.height * BADGE_SIZE_RATIO, MIN_BADGE_SIZE);
+  const note = getLaneSprite(noteValue, 'Note');
+  const badgeBounds = createSquare(BADGE, badgeSize);
 
   return (
     <TouchTarget
@@ -77,8 +89,13 @@ export function RacingHare({
         scale={hareScale}
         isMuted={isMuted}
       />
-      <Animated.View style={[StyleSheet.absoluteFill, muteBadgeStyle]}>
-        <Reveal bounds={createSquare(MUTE_BADGE, muteBadgeSize)} isVisible={isMuted}>
+      <Animated.View style={[StyleSheet.absoluteFill, badgeStyle]}>
+        <Animated.View
+          style={[getRectStyle(fitRectInside(badgeBounds, note.aspectRatio)), noteStyle]}
+        >
+          <Sprite asset={note} />
+        </Animated.View>
+        <Reveal bounds={badgeBounds} isVisible={isMuted}>
           <Sprite asset={rhythmSprites.muteBadge} />
         </Reveal>
       </Animated.View>

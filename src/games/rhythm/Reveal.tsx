@@ -29,5 +29,5 @@ export function Reveal({ bounds, isVisible, children }: RevealProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  content: { pointerEvents: 'none' },
 });

@@ -9,7 +9,7 @@ import type { RevealedOptionProps } from '../../exercises/exerciseDefinition';
 import { fitRectInside } from '../../layout/fitRect';
 import { Hare } from './Hare';
 import { HARE_SIZE_RATIOS } from './hareDrawing';
-import { computeHop } from './hopMotion';
+import { computeHop } from './hopRules';
 import { getLaneSprite } from './laneSprites';
 import { START_LATENCY_MS } from './RaceClock';
 import { getStepNoteValue, getStepSoundKey } from './stepContrasts';

@@ -4,7 +4,9 @@ import { TouchSurface } from '../../components/TouchSurface';
 import { useSceneFrame } from '../../components/useSceneFrame';
 import { useHintGesture } from '../../guidance/GuidanceContext';
 import { getCentre, type Point } from '../../layout/geometry';
+import { Course } from './Course';
 import { Lane } from './Lane';
+import { LaneSign } from './LaneSign';
 import { computeRhythmLayout, findRhythmTarget, getHareBounds } from './rhythmLayout';
 import { StartFlag } from './StartFlag';
 import { useExplanation } from './useExplanation';
@@ -31,6 +33,13 @@ export function RhythmPlayArea(): ReactNode {
 
   return (
     <TouchSurface onPointerDown={handlePointerDown}>
+      <Course lanes={layout.lanes} />
+      <StartFlag
+        bounds={layout.startFlag}
+        raceTimeMs={race.timeMs}
+        isRunning={race.phase === 'running'}
+        onStart={race.start}
+      />
       {layout.lanes.map((lane) => (
         <Lane
           key={lane.noteValue}
@@ -43,12 +52,9 @@ export function RhythmPlayArea(): ReactNode {
           onToggle={() => race.toggleLane(lane.noteValue)}
         />
       ))}
-      <StartFlag
-        bounds={layout.startFlag}
-        raceTimeMs={race.timeMs}
-        isRunning={race.phase === 'running'}
-        onStart={race.start}
-      />
+      {layout.lanes.map((lane) => (
+        <LaneSign key={lane.noteValue} lane={lane} />
+      ))}
       <CompanionBird bounds={layout.companion} />
     </TouchSurface>
   );

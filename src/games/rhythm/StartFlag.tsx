@@ -12,14 +12,16 @@ import { useOscillation } from '../../animation/idleAnimations';
 import { rhythmSprites } from '../../assets/images/rhythm';
 import { Sprite } from '../../components/Sprite';
 import { TouchTarget } from '../../components/TouchTarget';
-import type { Rect } from '../../layout/geometry';
+import { createCentredRect, type Rect } from '../../layout/geometry';
 import { BEAT_DURATION_MS, RACE_DURATION_MS } from '../../music/noteValues';
+import { Reveal } from './Reveal';
 
 const WAVE_DURATION_MS = 900;
 const WAVE_SHRINKAGE = 0.07;
 /** During a race, the cloth is lowered by this fraction of the flag's height, and shrinks. */
-const LOWERING_RATIO = 0.12;
+const LOWERING_RATIO = 0.1;
 const LOWERED_SHRINKAGE = 0.4;
+const GLOW_SIZE_RATIO = 1.36;
 const DRUM_PULSE_SCALE = 0.14;
 
 interface StartFlagProps {
@@ -35,6 +37,11 @@ export function StartFlag({ bounds, raceTimeMs, isRunning, onStart }: StartFlagP
   const wave = useOscillation(0, WAVE_DURATION_MS);
   const lowering = useDerivedValue(() => withTiming(isRunning ? 1 : 0, FADE_TIMING));
   const loweringDistance = bounds.height * LOWERING_RATIO;
+
+  const glowBounds = createCentredRect(
+    { x: bounds.width * 0.54, y: bounds.height * 0.42 },
+    bounds.width * GLOW_SIZE_RATIO,
+  );
 
   const clothStyle = useAnimatedStyle(() => ({
     transform: [
@@ -58,6 +65,9 @@ export function StartFlag({ bounds, raceTimeMs, isRunning, onStart }: StartFlagP
       bounds={bounds}
       onActivate={onStart}
     >
+      <Reveal bounds={glowBounds} isVisible={!isRunning}>
+        <Sprite asset={rhythmSprites.glow} />
+      </Reveal>
       <Sprite asset={rhythmSprites.flagStand} />
       <Animated.View style={[styles.cloth, clothStyle]}>
         <Sprite asset={rhythmSprites.flagCloth} />
@@ -70,6 +80,6 @@ export function StartFlag({ bounds, raceTimeMs, isRunning, onStart }: StartFlagP
 }
 
 const styles = StyleSheet.create({
-  cloth: { ...StyleSheet.absoluteFill, transformOrigin: '20% 40%' },
-  drum: { ...StyleSheet.absoluteFill, transformOrigin: '58% 96%' },
+  cloth: { ...StyleSheet.absoluteFill, transformOrigin: '12% 36%' },
+  drum: { ...StyleSheet.absoluteFill, transformOrigin: '42% 97%' },
 });

@@ -4,6 +4,7 @@ import type { GameDefinition } from '../gameDefinition';
 import { MeadowBackdrop } from './MeadowBackdrop';
 import { RACE_MIX_KEYS } from './raceMixes';
 import { RevealedHare } from './RevealedHare';
+import { getRhythmCaptionArea } from './rhythmLayout';
 import { RhythmPlayArea } from './RhythmPlayArea';
 import { getStepSoundKey, stepContrasts } from './stepContrasts';
 
@@ -15,6 +16,7 @@ export const rhythmGame: GameDefinition = {
   soundKeys: RACE_MIX_KEYS,
   Backdrop: MeadowBackdrop,
   PlayArea: RhythmPlayArea,
+  getCaptionArea: getRhythmCaptionArea,
   exercise: {
     ...stepContrasts,
     soundKeys: NOTE_VALUES.map(getStepSoundKey),

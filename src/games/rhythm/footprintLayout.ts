@@ -1,6 +1,6 @@
 import type { Rect } from '../../layout/geometry';
 import type { NoteValue } from '../../music/noteValues';
-import { getHopCount } from './hopMotion';
+import { getHopCount } from './hopRules';
 import type { LaneLayout } from './rhythmLayout';
 
 const ASPECT_RATIO = 7 / 6;

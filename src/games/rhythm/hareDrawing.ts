@@ -1,6 +1,6 @@
 import type { Point, Rect } from '../../layout/geometry';
 import type { NoteValue } from '../../music/noteValues';
-import { computeLift, type Hop } from './hopMotion';
+import { computeLift, type Hop } from './hopRules';
 
 /** Positions in the user units of `scripts/art/drawings/rhythm/hare-*.svg`. */
 export const HARE_DRAWING = {
@@ -13,7 +13,7 @@ export const HARE_DRAWING = {
   noseX: 560,
 } as const;
 
-export const HARE_SIZE_RATIOS: Record<NoteValue, number> = { half: 1, quarter: 0.82, eighth: 0.63 };
+export const HARE_SIZE_RATIOS: Record<NoteValue, number> = { half: 1, quarter: 0.83, eighth: 0.68 };
 
 /** The head stays in place from pose to pose, so each pose lowers the whole drawing to the ground. */
 interface Posture {

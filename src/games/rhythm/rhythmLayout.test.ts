@@ -4,10 +4,15 @@ import { rhythmSprites } from '../../assets/images/rhythm';
 import { getCentre, type Rect } from '../../layout/geometry';
 import { computeSceneFrame } from '../../layout/sceneFrame';
 import { RACE_DURATION_MS } from '../../music/noteValues';
+import { computeSignLayout } from './courseLayout';
 import { computeFootprints } from './footprintLayout';
-import { BEFORE_RUN_TIME_MS } from './hopMotion';
-import { computeRhythmLayout, findRhythmTarget, getHareBounds } from './rhythmLayout';
-import { computeSignLayout } from './signLayout';
+import { BEFORE_RUN_TIME_MS } from './hopRules';
+import {
+  computeRhythmLayout,
+  findRhythmTarget,
+  getHareBounds,
+  getRhythmCaptionArea,
+} from './rhythmLayout';
 
 function isSeparate(first: Rect, second: Rect): boolean {
   return first.x + first.width < second.x || Math.abs(first.y - second.y) > first.height - 0.01;
@@ -21,7 +26,7 @@ describe.each(WINDOW_SIZES)('the rhythm layout at $name', (windowSize) => {
     const hares = layout.lanes.map((lane) => [lane.noteValue, getHareBounds(lane, timeMs)]);
     const targets = { startFlag: layout.startFlag, ...Object.fromEntries(hares) };
 
-    expect(findLayoutViolations(frame, targets)).toEqual([]);
+    expect(findLayoutViolations(frame, targets, getRhythmCaptionArea(frame))).toEqual([]);
   });
 
   it('finds a running hare where it is, and not where it started', () => {
@@ -54,9 +59,17 @@ describe.each(WINDOW_SIZES)('the rhythm layout at $name', (windowSize) => {
     }
   });
 
+  it('starts the three hares on one straight line', () => {
+    const [far, middle, near] = layout.lanes.map(({ start }) => start);
+
+    expect((middle.x - far.x) / (middle.y - far.y)).toBeCloseTo(
+      (near.x - far.x) / (near.y - far.y),
+    );
+  });
+
   it('writes each note value at 15 pt or more', () => {
     for (const lane of layout.lanes) {
-      expect(computeSignLayout(lane).wordFontSize).toBeGreaterThanOrEqual(15);
+      expect(computeSignLayout(lane).fontSize).toBeGreaterThanOrEqual(15);
     }
   });
 });

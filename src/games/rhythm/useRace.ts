@@ -3,7 +3,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { useSoundPlayer } from '../../audio/SoundProvider';
 import { useDeclareSceneMode, useGuidance } from '../../guidance/GuidanceContext';
 import { NOTE_VALUES, RACE_DURATION_MS, type NoteValue } from '../../music/noteValues';
-import { BEFORE_RUN_TIME_MS } from './hopMotion';
+import { BEFORE_RUN_TIME_MS } from './hopRules';
 import { START_LATENCY_MS } from './RaceClock';
 import { PREVIEW_DURATION_MS, RacePlayer } from './RacePlayer';
 import { useRunClock, type RunClock } from './useRunClock';

@@ -7,7 +7,7 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { BEFORE_RUN_TIME_MS, CROUCH_DURATION_MS } from './hopMotion';
+import { BEFORE_RUN_TIME_MS, CROUCH_DURATION_MS } from './hopRules';
 
 /** A frame reaches the screen one refresh after it is computed, so the clock runs that far ahead. */
 const DISPLAY_LATENCY_MS = 16;

@@ -26,9 +26,9 @@ function defineLaneSprites(
   colourMap: Record<string, string> = {},
 ): SpriteDefinitions {
   return {
-    [`${noteValue}Verge`]: { drawing: vergeDrawing, scale: 1.4, quality: 66, alphaQuality: 30 },
+    [`${noteValue}Verge`]: { drawing: vergeDrawing, scale: 1.15, quality: 66, alphaQuality: 30 },
     [`${noteValue}Footprint`]: { drawing: 'footprint.svg', scale: 1.2, colourMap },
-    [`${noteValue}Rosette`]: { drawing: 'rosette.svg', scale: 1.5, colourMap },
+    [`${noteValue}Rosette`]: { drawing: 'rosette.svg', scale: 1.7, colourMap },
     [`${noteValue}Note`]: { drawing: 'note-values.svg', scale: 1.6, pose: noteValue },
   };
 }
@@ -43,8 +43,8 @@ export const sprites: SpriteDefinitions = {
     viewBox: [210, -76, 462, 462],
   },
   ...defineHareSprites('half', 1),
-  ...defineHareSprites('quarter', 0.8),
-  ...defineHareSprites('eighth', 0.66),
+  ...defineHareSprites('quarter', 0.83),
+  ...defineHareSprites('eighth', 0.7),
   ...defineLaneSprites('half', 'verge-cornflowers.svg'),
   ...defineLaneSprites('quarter', 'verge-poppies.svg', VERMILION_COLOUR_MAP),
   ...defineLaneSprites('eighth', 'verge-daisies.svg', TEAL_COLOUR_MAP),
@@ -58,9 +58,10 @@ export const sprites: SpriteDefinitions = {
     quality: 72,
     alphaQuality: 40,
   },
-  startLine: { drawing: 'lines.svg', scale: 1.6, pose: 'start' },
-  finishLine: { drawing: 'lines.svg', scale: 1.6, pose: 'finish' },
-  flagStand: { drawing: 'start-flag.svg', scale: 1.3, parts: ['stand'] },
+  startLine: { drawing: 'lines.svg', scale: 1.5, pose: 'start' },
+  finishLine: { drawing: 'lines.svg', scale: 1.8, pose: 'finish' },
+  finishPost: { drawing: 'finish-post.svg', scale: 1.3 },
+  flagStand: { drawing: 'start-flag.svg', scale: 1.2, parts: ['stand'] },
   flagCloth: { drawing: 'start-flag.svg', scale: 1.3, parts: ['cloth'] },
   drum: { drawing: 'start-flag.svg', scale: 1.3, parts: ['drum'] },
   sign: { drawing: 'sign.svg', scale: 1.5 },

@@ -5,7 +5,7 @@ import {
   RACE_DURATION_MS,
   type NoteValue,
 } from '../../music/noteValues';
-import { BEFORE_RUN_TIME_MS, computeHop, computeLift, type Hop } from './hopMotion';
+import { BEFORE_RUN_TIME_MS, computeHop, computeLift, type Hop } from './hopRules';
 
 function computeRaceHop(noteValue: NoteValue, timeMs: number): Hop {
   return computeHop(noteValue, timeMs, RACE_DURATION_MS);

@@ -1,0 +1,58 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { rhythmSprites } from '../../assets/images/rhythm';
+import type { SpriteAsset } from '../../assets/spriteAsset';
+import { Sprite } from '../../components/Sprite';
+import { createCentredRect, getRectStyle } from '../../layout/geometry';
+import { computeCourseLine, type CourseLine } from './courseLayout';
+import { MirroredSprite } from './MirroredSprite';
+import type { LaneLayout } from './rhythmLayout';
+
+/** Hides the seam between a track's two halves. */
+const SEAM_OVERLAP = 1;
+/** Relative to a track's height. */
+const LINE_OFFSET_RATIO = 0.26;
+const POST_HEIGHT_RATIO = 1.9;
+
+/** The three tracks, which share one start line and one finish line. */
+export const Course = memo(function Course({ lanes }: { lanes: LaneLayout[] }): ReactNode {
+  const [{ track, runLength }] = lanes;
+  const lineOffset = track.height * LINE_OFFSET_RATIO;
+  const finishLine = computeCourseLine(lanes, runLength + lineOffset);
+  const postHeight = track.height * POST_HEIGHT_RATIO;
+  const postBounds = createCentredRect(
+    { x: finishLine.farEnd.x, y: finishLine.farEnd.y - postHeight * 0.45 },
+    postHeight * rhythmSprites.finishPost.aspectRatio,
+    postHeight,
+  );
+
+  return (
+    <>
+      {lanes.map((lane) => (
+        <Track key={lane.noteValue} track={lane.track} />
+      ))}
+      <Line asset={rhythmSprites.startLine} line={computeCourseLine(lanes, lineOffset)} />
+      <Line asset={rhythmSprites.finishLine} line={finishLine} />
+      <Sprite asset={rhythmSprites.finishPost} bounds={postBounds} />
+    </>
+  );
+});
+
+function Track({ track }: Pick<LaneLayout, 'track'>): ReactNode {
+  const leftHalf = { ...track, width: track.height * rhythmSprites.track.aspectRatio };
+  const rightHalf = { ...leftHalf, x: leftHalf.x + leftHalf.width - SEAM_OVERLAP };
+  return (
+    <>
+      <Sprite asset={rhythmSprites.track} bounds={leftHalf} />
+      <MirroredSprite asset={rhythmSprites.track} bounds={rightHalf} />
+    </>
+  );
+}
+
+function Line({ asset, line }: { asset: SpriteAsset; line: CourseLine }): ReactNode {
+  return (
+    <View style={[getRectStyle(line.bounds), { transform: [{ rotate: `${line.angle}rad` }] }]}>
+      <Sprite asset={asset} />
+    </View>
+  );
+}
