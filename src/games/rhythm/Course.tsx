@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { rhythmSprites } from '../../assets/images/rhythm';
 import type { SpriteAsset } from '../../assets/spriteAsset';
 import { Sprite } from '../../components/Sprite';
-import { createCentredRect, getRectStyle } from '../../layout/geometry';
+import { getRectStyle } from '../../layout/geometry';
 import { computeCourseLine, type CourseLine } from './courseLayout';
 import { MirroredSprite } from './MirroredSprite';
 import type { LaneLayout } from './rhythmLayout';
@@ -12,19 +12,11 @@ import type { LaneLayout } from './rhythmLayout';
 const SEAM_OVERLAP = 1;
 /** Relative to a track's height. */
 const LINE_OFFSET_RATIO = 0.26;
-const POST_HEIGHT_RATIO = 1.9;
 
 /** The three tracks, which share one start line and one finish line. */
 export const Course = memo(function Course({ lanes }: { lanes: LaneLayout[] }): ReactNode {
   const [{ track, runLength }] = lanes;
   const lineOffset = track.height * LINE_OFFSET_RATIO;
-  const finishLine = computeCourseLine(lanes, runLength + lineOffset);
-  const postHeight = track.height * POST_HEIGHT_RATIO;
-  const postBounds = createCentredRect(
-    { x: finishLine.farEnd.x, y: finishLine.farEnd.y - postHeight * 0.45 },
-    postHeight * rhythmSprites.finishPost.aspectRatio,
-    postHeight,
-  );
 
   return (
     <>
@@ -32,8 +24,10 @@ export const Course = memo(function Course({ lanes }: { lanes: LaneLayout[] }): 
         <Track key={lane.noteValue} track={lane.track} />
       ))}
       <Line asset={rhythmSprites.startLine} line={computeCourseLine(lanes, lineOffset)} />
-      <Line asset={rhythmSprites.finishLine} line={finishLine} />
-      <Sprite asset={rhythmSprites.finishPost} bounds={postBounds} />
+      <Line
+        asset={rhythmSprites.finishLine}
+        line={computeCourseLine(lanes, runLength + lineOffset)}
+      />
     </>
   );
 });

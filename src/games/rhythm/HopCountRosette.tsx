@@ -8,10 +8,11 @@ import { Reveal } from './Reveal';
 import type { LaneLayout } from './rhythmLayout';
 
 /** Relative to the track's height. */
-const WIDTH_RATIO = 1.5;
+const WIDTH_RATIO = 1.4;
 /** Relative to the rosette's width. Its ribbons hang over the track, down to the footprints. */
 const OVERHANG_RATIO = 0.24;
 const FONT_SIZE_RATIO = 0.42;
+const RUN_POSITION_RATIO = 0.4;
 
 interface HopCountRosetteProps {
   lane: LaneLayout;
@@ -25,7 +26,7 @@ export function HopCountRosette({ lane, isVisible }: HopCountRosetteProps): Reac
   const asset = getLaneSprite(noteValue, 'Rosette');
   const width = track.height * WIDTH_RATIO;
   const height = width / asset.aspectRatio;
-  const x = start.x + runLength * 0.4 - width / 2;
+  const x = start.x + runLength * RUN_POSITION_RATIO - width / 2;
   const y = track.y + width * OVERHANG_RATIO - height;
   const fontSize = width * FONT_SIZE_RATIO;
 

@@ -5,15 +5,16 @@ import { Sprite } from '../../components/Sprite';
 import { useSceneFrame } from '../../components/useSceneFrame';
 import { fitRectOver } from '../../layout/fitRect';
 import type { Rect } from '../../layout/geometry';
-import type { NoteValue } from '../../music/noteValues';
 import { getLaneSprite } from './laneSprites';
 import { MirroredSprite } from './MirroredSprite';
 import { computeRhythmLayout, type LaneLayout } from './rhythmLayout';
 
 /** The meadow's wavy top edge overlaps the sky by this fraction of the window's short side. */
 const HORIZON_OVERLAP_RATIO = 0.07;
-/** Relative to the track's height. The flowers between the tracks are low, so that the hares stand out. */
-const VERGE_HEIGHT_RATIOS: Record<NoteValue, number> = { half: 1.3, quarter: 0.8, eighth: 0.9 };
+/** The flowers cover only part of the grass behind a track, so that the hares stand out. */
+const VERGE_HEIGHT_RATIO = 0.52;
+/** Relative to the track's height. */
+const MIN_VERGE_HEIGHT_RATIO = 0.85;
 const VERGE_OVERLAP_RATIO = 0.06;
 /** Breaks the symmetry of the mirrored corners. */
 const RIGHT_CORNER_SIZE_RATIO = 0.72;
@@ -41,7 +42,7 @@ export function MeadowBackdrop(): ReactNode {
       ))}
       <CornerPair
         asset={foregroundFlowers}
-        width={shortSide * (frame.isPortrait ? 0.4 : 0.3)}
+        width={Math.max(width, height) * (frame.isPortrait ? 0.19 : 0.16)}
         edge="bottom"
       />
     </>
@@ -55,9 +56,16 @@ interface VergeProps {
 }
 
 /** A row of the lane's flowers. Every other tile is mirrored, which hides the repetition. */
-function Verge({ lane: { noteValue, track }, laneIndex, windowWidth }: VergeProps): ReactNode {
+function Verge({
+  lane: { noteValue, track, hare },
+  laneIndex,
+  windowWidth,
+}: VergeProps): ReactNode {
   const asset = getLaneSprite(noteValue, 'Verge');
-  const height = track.height * VERGE_HEIGHT_RATIOS[noteValue];
+  const height = Math.max(
+    (hare.height - track.height) * VERGE_HEIGHT_RATIO,
+    track.height * MIN_VERGE_HEIGHT_RATIO,
+  );
   const width = height * asset.aspectRatio;
   const tileSpacing = width * (1 - VERGE_OVERLAP_RATIO);
   const firstX = -tileSpacing * (0.05 + 0.2 * laneIndex);

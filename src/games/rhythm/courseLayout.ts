@@ -7,7 +7,6 @@ export interface CourseLine {
   bounds: Rect;
   /** In radians, clockwise. */
   angle: number;
-  farEnd: Point;
 }
 
 interface SignLayout {
@@ -31,7 +30,7 @@ export function computeCourseLine(lanes: readonly LaneLayout[], distance: number
   const length = getDistance(farEnd, nearEnd);
   const width = length * LINE_ASPECT_RATIO;
   const centre = getPoint((farEnd.y + nearEnd.y) / 2);
-  return { bounds: createCentredRect(centre, width, length), angle: -Math.atan(slope), farEnd };
+  return { bounds: createCentredRect(centre, width, length), angle: -Math.atan(slope) };
 }
 
 /** In user units of `scripts/art/drawings/rhythm/sign.svg`. */
@@ -41,16 +40,17 @@ const FONT_SIZE = 47;
 
 /** Keeps the word at 15 pt or more. */
 const MIN_SIGN_SCALE = 0.32;
-const SIGN_SCALE_PER_TRACK_HEIGHT = 0.006;
-const SIGN_MARGIN = 3;
+const SIGN_SCALE_PER_TRACK_HEIGHT = 0.0055;
+/** Between the sign and the hare's forepaws. */
+const SIGN_MARGIN = { x: 6, y: 3 };
 
 /** The sign lies before the start line and in front of the hare, where no hop passes. */
 export function computeSignLayout({ track, start }: LaneLayout): SignLayout {
   const scale = Math.max(track.height * SIGN_SCALE_PER_TRACK_HEIGHT, MIN_SIGN_SCALE);
   const width = BOARD_SIZE.width * scale;
   const board = {
-    x: Math.max(start.x - width - SIGN_MARGIN, SIGN_MARGIN),
-    y: start.y + SIGN_MARGIN,
+    x: start.x - width - SIGN_MARGIN.x,
+    y: start.y + SIGN_MARGIN.y,
     width,
     height: BOARD_SIZE.height * scale,
   };

@@ -16,7 +16,7 @@ const CENTRE_DEPTH = 0.64;
 /** The fraction of the distance between two footprints of a row that one may fill. */
 const FILL_RATIO = 0.8;
 
-/** Returns one footprint per hop, ending where the hop lands. */
+/** Returns one footprint per hop, where the hop lands. */
 export function computeFootprints({ noteValue, track, start, runLength }: LaneLayout): Rect[] {
   const hopCount = getHopCount(noteValue);
   const hopLength = runLength / hopCount;
@@ -27,7 +27,7 @@ export function computeFootprints({ noteValue, track, start, runLength }: LaneLa
   const top = track.y + track.height * CENTRE_DEPTH - (rowCount * height) / 2;
 
   return Array.from({ length: hopCount }, (_, index) => ({
-    x: start.x + (index + 1) * hopLength - width,
+    x: start.x + (index + (rowCount + 1) / 2) * hopLength - width,
     y: top + (index % rowCount) * height,
     width,
     height,

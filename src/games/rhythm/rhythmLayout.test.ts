@@ -67,6 +67,15 @@ describe.each(WINDOW_SIZES)('the rhythm layout at $name', (windowSize) => {
     );
   });
 
+  it('keeps each sign inside the safe area and before the first footprint', () => {
+    for (const lane of layout.lanes) {
+      const { board } = computeSignLayout(lane);
+
+      expect(board.x).toBeGreaterThanOrEqual(frame.safeArea.x);
+      expect(board.x + board.width).toBeLessThan(computeFootprints(lane)[0].x);
+    }
+  });
+
   it('writes each note value at 15 pt or more', () => {
     for (const lane of layout.lanes) {
       expect(computeSignLayout(lane).fontSize).toBeGreaterThanOrEqual(15);

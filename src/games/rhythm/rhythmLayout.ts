@@ -34,6 +34,8 @@ const FLAG_ASPECT_RATIO = 34 / 35;
 const BOTTOM_ANCHOR = { x: 0.5, y: 1 };
 /** The hare stands on the far half of its track, and its footprints stay visible in front of it. */
 const GROUND_DEPTH_RATIO = 0.34;
+/** Leaves room for the smallest sign before the start line. */
+const MIN_START_MARGIN = 102;
 
 /** Heights and the hare's scale are relative to the height of the three lanes together. */
 interface LaneProportions {
@@ -71,7 +73,9 @@ function computeLanes(area: Rect, trackX: number, proportions: LaneProportions):
   );
   const farLaneBottom = area.y + area.height * proportions.laneHeights.half;
   const getOffsetX = (y: number): number => (y - farLaneBottom) * proportions.lineSlope;
-  const runLength = area.width - (noseX - tailX) * largestScale - getOffsetX(area.y + area.height);
+  const startMargin = Math.max((forepaws.x - tailX) * largestScale, MIN_START_MARGIN);
+  const finishMargin = (noseX - forepaws.x) * largestScale + getOffsetX(area.y + area.height);
+  const runLength = area.width - startMargin - finishMargin;
   const trackHeight = area.height * proportions.trackHeight;
 
   let laneBottom = area.y;
@@ -79,7 +83,7 @@ function computeLanes(area: Rect, trackX: number, proportions: LaneProportions):
     const height = area.height * proportions.laneHeights[noteValue];
     laneBottom += height;
     const trackY = laneBottom - trackHeight;
-    const startX = area.x + (forepaws.x - tailX) * largestScale + getOffsetX(laneBottom);
+    const startX = area.x + startMargin + getOffsetX(laneBottom);
     const hareScale = largestScale * HARE_SIZE_RATIOS[noteValue];
     const hareWidth = Math.max((noseX - tailX) * hareScale, MIN_TARGET_SIZE);
     const hareX = startX + (noseX - forepaws.x) * hareScale - hareWidth;
@@ -114,7 +118,7 @@ function computePortraitLayout(frame: SceneFrame): RhythmLayout {
 function computeLandscapeLayout(frame: SceneFrame): RhythmLayout {
   const { x, y, width, height } = frame.playArea;
   const columnWidth = Math.min(width * 0.18, height * 0.5);
-  const laneX = x + columnWidth + 2 * MARGIN;
+  const laneX = x + columnWidth + MARGIN;
   // The nearest lane's sign overhangs its track.
   const laneBottom = Math.min(y + height, frame.height - 2 * MARGIN * frame.controlScale);
   const laneArea = { x: laneX, y, width: x + width - MARGIN - laneX, height: laneBottom - y };
@@ -122,7 +126,7 @@ function computeLandscapeLayout(frame: SceneFrame): RhythmLayout {
   const companionSize = columnWidth * 0.6;
   const companionCentre = { x: x + columnWidth * 0.62, y: y + height * 0.72 };
   return {
-    lanes: computeLanes(laneArea, laneX - 3 * MARGIN, LANDSCAPE_PROPORTIONS),
+    lanes: computeLanes(laneArea, laneX, LANDSCAPE_PROPORTIONS),
     startFlag: fitRectInside(flagArea, FLAG_ASPECT_RATIO, BOTTOM_ANCHOR),
     companion: createCentredRect(companionCentre, companionSize),
   };

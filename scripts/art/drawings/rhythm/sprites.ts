@@ -60,7 +60,6 @@ export const sprites: SpriteDefinitions = {
   },
   startLine: { drawing: 'lines.svg', scale: 1.5, pose: 'start' },
   finishLine: { drawing: 'lines.svg', scale: 1.8, pose: 'finish' },
-  finishPost: { drawing: 'finish-post.svg', scale: 1.3 },
   flagStand: { drawing: 'start-flag.svg', scale: 1.2, parts: ['stand'] },
   flagCloth: { drawing: 'start-flag.svg', scale: 1.3, parts: ['cloth'] },
   drum: { drawing: 'start-flag.svg', scale: 1.3, parts: ['drum'] },
