@@ -35,7 +35,7 @@ const SONG_GROWTH = 0.1;
 const HOP_DURATION_MS = 500;
 const HOP_STAGGER_MS = 70;
 // Fractions of the bird's size.
-const HOP_HEIGHT = 0.16;
+const HOP_HEIGHT = 0.11;
 const GLOW_SIZE = 1.5;
 
 interface MemoryBirdProps {

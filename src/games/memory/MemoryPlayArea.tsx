@@ -14,7 +14,7 @@ import { getCentre, type Point } from '../../layout/geometry';
 import { findNearestTarget } from '../../layout/touchTargets';
 import { PENTATONIC_NOTES } from '../../music/notes';
 import { COLOURS } from '../../ui/tokens';
-import { BlossomShower } from './BlossomShower';
+import { Celebration } from './Celebration';
 import { MemoryBird } from './MemoryBird';
 import { computeMemoryLayout } from './memoryLayout';
 import { isGameWon, type MemorySequence } from './memoryRules';
@@ -57,6 +57,7 @@ export function MemoryPlayArea(): ReactNode {
   return (
     <TouchSurface onPointerDown={handlePointerDown}>
       <Animated.View style={[styles.veil, veilStyle]} />
+      {isGameWon(sequence) && <Celebration />}
       <Sprite asset={sharedSprites.shadow} bounds={layout.companionShadow} />
       <CompanionBird bounds={layout.companion} />
       <PhaseCue phase={sequence.phase} bounds={layout.speechBubble} />
@@ -69,7 +70,6 @@ export function MemoryPlayArea(): ReactNode {
           cheerDurationMs={getCheerDurationMs(sequence)}
         />
       ))}
-      {isGameWon(sequence) && <BlossomShower />}
       {layout.birds.map(({ note, bounds }) => (
         <TouchTarget
           key={note}

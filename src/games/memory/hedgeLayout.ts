@@ -115,7 +115,7 @@ function computeZigzagCanopies(windowWidth: number, birdBelow: BirdLayout): Scen
   const width = height * CANOPY_ASPECT_RATIO;
   const bounds = { x: windowWidth - 0.76 * width, y: 0, width, height };
   return [
-    { spriteName: 'canopy', bounds: { ...bounds, x: -0.42 * width, y: -0.02 * height } },
+    { spriteName: 'canopy', bounds: { ...bounds, x: -0.52 * width, y: -0.17 * height } },
     { spriteName: 'birdhouse', bounds, isMirrored: true },
     { spriteName: 'canopy', bounds, isMirrored: true },
   ];

@@ -1,6 +1,8 @@
 import { findLayoutViolations } from '../../../test/findLayoutViolations';
 import { WINDOW_SIZES } from '../../../test/windowSizes';
+import { getCentre } from '../../layout/geometry';
 import { computeSceneFrame } from '../../layout/sceneFrame';
+import { findNearestTarget } from '../../layout/touchTargets';
 import { computeMemoryLayout } from './memoryLayout';
 
 describe.each(WINDOW_SIZES)('at $name', (windowSize) => {
@@ -10,6 +12,11 @@ describe.each(WINDOW_SIZES)('at $name', (windowSize) => {
   it('has large, separate targets inside the safe area', () => {
     const targets = Object.fromEntries(birds.map(({ note, bounds }) => [note, bounds]));
     expect(findLayoutViolations(frame, targets)).toEqual([]);
+  });
+
+  it('keeps the companion out of the targets', () => {
+    const companionCentre = getCentre(companion);
+    expect(findNearestTarget(birds, companionCentre)).toBeUndefined();
   });
 
   it('perches each note above the previous one', () => {

@@ -15,7 +15,7 @@ export interface BirdLayout {
 export interface MemoryLayout {
   /** From the lowest note to the highest, which is also from bottom to top. */
   birds: BirdLayout[];
-  /** The strip of lawn that holds the companion, her speech bubble and the flowers. */
+  /** The strip of the play area below the birds. */
   lawnArea: Rect;
   companion: Rect;
   companionShadow: Rect;
@@ -25,8 +25,11 @@ export interface MemoryLayout {
   flowers: Rect[];
 }
 
-const LAWN_HEIGHT = { shortSideRatio: 0.18, minimum: 66, maximum: 136 };
+type LawnAreas = Pick<MemoryLayout, 'companion' | 'flowerArea'>;
+
+const LAWN_HEIGHT = { shortSideRatio: 0.19, minimum: 70, maximum: 136 };
 const FLOWER_ASPECT_RATIO = 100 / 140;
+const FLOWER_WIDTH_TO_PITCH = 1.06;
 const SPEECH_BUBBLE_ASPECT_RATIO = 120 / 110;
 /** Each bird is this much smaller than the one below it. */
 const SIZE_STEP = 0.035;
@@ -77,44 +80,56 @@ function computeZigzag(area: Rect): BirdLayout[] {
   });
 }
 
-/** Crowded flowers alternate between the front and the back of the lawn. */
 function computeFlowers(area: Rect): Rect[] {
   const pitch = area.width / MAX_LENGTH;
-  const width = Math.min(pitch * 1.2, area.height * FLOWER_ASPECT_RATIO * 0.92);
+  const width = Math.min(pitch * FLOWER_WIDTH_TO_PITCH, area.height * FLOWER_ASPECT_RATIO);
   const height = width / FLOWER_ASPECT_RATIO;
   return Array.from({ length: MAX_LENGTH }, (_, index) => ({
     x: area.x + pitch * (index + 0.5) - width / 2,
-    y: area.y + (area.height - height) * (index % 2 === 0 ? 1 : 0.2),
+    y: area.y + area.height - height,
     width,
     height,
   }));
 }
 
-/** Centres the companion, her speech bubble and the flowers in `lawnArea`, in that order. */
-function computeLawnItems(lawnArea: Rect): Omit<MemoryLayout, 'birds' | 'lawnArea'> {
-  const { y, height } = lawnArea;
-  const width = Math.min(lawnArea.width - 0.2 * height, 8.4 * height);
-  const x = lawnArea.x + (lawnArea.width - width) / 2;
-  const bubbleWidth = 0.78 * height;
-  const speechBubble = {
-    x: x + 0.9 * height,
-    y: y - 0.16 * height,
-    width: bubbleWidth,
-    height: bubbleWidth / SPEECH_BUBBLE_ASPECT_RATIO,
+/** The companion stands behind the flowers, under the right column of birds. */
+function splitPortraitLawn({ x, y, width, height }: Rect): LawnAreas {
+  const margin = 0.03 * width;
+  return {
+    companion: { x: x + 0.52 * width, y: y - 0.94 * height, width: height, height },
+    flowerArea: { x: x + margin, y, width: width - 2 * margin, height },
   };
-  const flowersX = speechBubble.x + bubbleWidth + 0.02 * width;
-  const flowerArea = { x: flowersX, y, width: x + width - flowersX, height };
+}
+
+/** The companion stands left of the flowers, and together they are centred. */
+function splitLandscapeLawn(lawnArea: Rect): LawnAreas {
+  const { y, height } = lawnArea;
+  const width = Math.min(0.9 * lawnArea.width, 9 * height);
+  const x = lawnArea.x + (lawnArea.width - width) / 2;
+  const companionAndBubbleWidth = 1.8 * height;
   return {
     companion: { x, y, width: height, height },
-    companionShadow: createCentredRect(
-      { x: x + 0.56 * height, y: y + 0.96 * height },
-      0.66 * height,
-      0.17 * height,
-    ),
-    speechBubble,
-    flowerArea,
-    flowers: computeFlowers(flowerArea),
+    flowerArea: {
+      x: x + companionAndBubbleWidth,
+      y,
+      width: width - companionAndBubbleWidth,
+      height,
+    },
   };
+}
+
+function computeSpeechBubble({ x, y, width: size }: Rect): Rect {
+  const width = 0.78 * size;
+  return {
+    x: x + 0.9 * size,
+    y: y - 0.16 * size,
+    width,
+    height: width / SPEECH_BUBBLE_ASPECT_RATIO,
+  };
+}
+
+function computeShadow({ x, y, width: size }: Rect): Rect {
+  return createCentredRect({ x: x + 0.56 * size, y: y + 0.96 * size }, 0.66 * size, 0.17 * size);
 }
 
 export function computeMemoryLayout({
@@ -127,9 +142,16 @@ export function computeMemoryLayout({
   const lawnHeight = clamp(Math.min(width, height) * shortSideRatio, minimum, maximum);
   const birdArea = { ...playArea, height: playArea.height - lawnHeight };
   const lawnArea = { ...playArea, y: birdArea.y + birdArea.height, height: lawnHeight * 0.95 };
+  const { companion, flowerArea } = isPortrait
+    ? splitPortraitLawn(lawnArea)
+    : splitLandscapeLawn(lawnArea);
   return {
     birds: isPortrait ? computeZigzag(birdArea) : computeRow(birdArea),
     lawnArea,
-    ...computeLawnItems(lawnArea),
+    companion,
+    companionShadow: computeShadow(companion),
+    speechBubble: computeSpeechBubble(companion),
+    flowerArea,
+    flowers: computeFlowers(flowerArea),
   };
 }

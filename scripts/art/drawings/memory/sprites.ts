@@ -28,6 +28,7 @@ export const sprites: SpriteDefinitions = {
   whiteBloom: { ...FLOWER, parts: ['bloom'] },
   ...Object.fromEntries(PENTATONIC_NOTES.flatMap(defineNoteSprites)),
   speechBubble: { drawing: 'speechBubble.svg', scale: 1.6 },
+  rainbow: { drawing: 'rainbow.svg', scale: 1.3, quality: 76, alphaQuality: 80 },
   petal: { drawing: 'petal.svg', scale: 2 },
   mapStop: { drawing: 'mapStop.svg', scale: 1.1, alphaQuality: 70 },
   mapStopBlink: { drawing: 'mapStop.svg', scale: 1.1, pose: 'blink', parts: ['eyelids'] },

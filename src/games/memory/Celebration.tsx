@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, {
   cancelAnimation,
   Easing,
@@ -14,11 +15,12 @@ import { memorySprites } from '../../assets/images/memory';
 import { sharedSprites } from '../../assets/images/shared';
 import { Sprite } from '../../components/Sprite';
 import { useSceneFrame } from '../../components/useSceneFrame';
+import { fitRectOver } from '../../layout/fitRect';
 import { getRectStyle } from '../../layout/geometry';
 import { CELEBRATION_DURATION_MS } from './MemorySession';
 
-const PARTICLE_COUNT = 36;
-const { petal, bloomC4, bloomD4, bloomE4, bloomG4, bloomA4 } = memorySprites;
+const PARTICLE_COUNT = 45;
+const { rainbow, petal, bloomC4, bloomD4, bloomE4, bloomG4, bloomA4 } = memorySprites;
 const PARTICLE_ASSETS = [
   bloomC4,
   petal,
@@ -34,13 +36,17 @@ const PARTICLE_WIDTH = 40;
 const SWAY_DISTANCE = 22;
 const SWAY_DEGREES = 35;
 const SWAY_COUNT = 2;
-/** The share of the celebration during which one particle falls. */
+/** A fraction of the window's height. */
+const RAINBOW_MIN_HEIGHT = 0.26;
+// Fractions of the celebration's duration.
+const FADE_FRACTION = 0.08;
 const FALL_FRACTION = 0.55;
 /** Multiples of it spread evenly over 0 to 1. */
 const GOLDEN_RATIO_FRACTION = 0.618;
 
-/** Flowers, petals and notes that fall over the scene. With reduced motion they only fade. */
-export function BlossomShower(): ReactNode {
+/** A rainbow, and flowers, petals and notes that fall. With reduced motion they only fade. */
+export function Celebration(): ReactNode {
+  const frame = useSceneFrame();
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(
@@ -53,9 +59,27 @@ export function BlossomShower(): ReactNode {
     return () => cancelAnimation(progress);
   }, [progress]);
 
-  return Array.from({ length: PARTICLE_COUNT }, (_, index) => (
-    <Particle key={index} index={index} progress={progress} />
-  ));
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(progress.get(), [0, FADE_FRACTION, 1 - FADE_FRACTION, 1], [0, 1, 1, 0]),
+  }));
+  const skyArea = {
+    x: 0,
+    y: frame.captionArea.y,
+    width: frame.width,
+    height: frame.height * RAINBOW_MIN_HEIGHT,
+  };
+
+  return (
+    <Animated.View style={[styles.overlay, fadeStyle]}>
+      <Sprite
+        asset={rainbow}
+        bounds={fitRectOver(skyArea, rainbow.aspectRatio, { x: 0.5, y: 0 })}
+      />
+      {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
+        <Particle key={index} index={index} progress={progress} />
+      ))}
+    </Animated.View>
+  );
 }
 
 function Particle({
@@ -79,7 +103,6 @@ function Particle({
       : (progress.get() - order * (1 - FALL_FRACTION)) / FALL_FRACTION;
     const sway = Math.sin(2 * Math.PI * SWAY_COUNT * fall + index);
     return {
-      opacity: interpolate(progress.get(), [0, 0.06, 0.94, 1], [0, 1, 1, 0]),
       transform: [
         { translateX: SWAY_DISTANCE * sway },
         { translateY: fall * (windowHeight + height) },
@@ -94,3 +117,7 @@ function Particle({
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});
