@@ -14,12 +14,14 @@ import { getCentre, type Point } from '../../layout/geometry';
 import { findNearestTarget } from '../../layout/touchTargets';
 import { PENTATONIC_NOTES } from '../../music/notes';
 import { COLOURS } from '../../ui/tokens';
-import { Celebration } from './Celebration';
+import { BlossomShower } from './BlossomShower';
+import { Hedge } from './Hedge';
 import { MemoryBird } from './MemoryBird';
 import { computeMemoryLayout } from './memoryLayout';
 import { isGameWon, type MemorySequence } from './memoryRules';
 import { CELEBRATION_DURATION_MS } from './MemorySession';
 import { PhaseCue } from './PhaseCue';
+import { Rainbow } from './Rainbow';
 import { SequenceFlowers } from './SequenceFlowers';
 import { useMemorySession } from './useMemorySession';
 
@@ -56,8 +58,10 @@ export function MemoryPlayArea(): ReactNode {
 
   return (
     <TouchSurface onPointerDown={handlePointerDown}>
+      <Rainbow isVisible={isGameWon(sequence)} />
+      <Hedge layout={layout} />
       <Animated.View style={[styles.veil, veilStyle]} />
-      {isGameWon(sequence) && <Celebration />}
+      {isGameWon(sequence) && <BlossomShower />}
       <Sprite asset={sharedSprites.shadow} bounds={layout.companionShadow} />
       <CompanionBird bounds={layout.companion} />
       <PhaseCue phase={sequence.phase} bounds={layout.speechBubble} />

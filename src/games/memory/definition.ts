@@ -1,7 +1,7 @@
 import { PENTATONIC_NOTES } from '../../music/notes';
 import type { GameDefinition } from '../gameDefinition';
-import { HedgeBackdrop } from './HedgeBackdrop';
 import { MemoryPlayArea } from './MemoryPlayArea';
+import { OrchardBackdrop } from './OrchardBackdrop';
 
 export const memoryGame: GameDefinition = {
   id: 'memory',
@@ -13,6 +13,6 @@ export const memoryGame: GameDefinition = {
     'sfx_success',
     'sfx_celebration',
   ],
-  Backdrop: HedgeBackdrop,
+  Backdrop: OrchardBackdrop,
   PlayArea: MemoryPlayArea,
 };

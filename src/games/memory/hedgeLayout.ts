@@ -5,7 +5,6 @@ import type { BirdLayout, MemoryLayout } from './memoryLayout';
 
 export interface SceneryItem {
   spriteName:
-    | 'orchard'
     | 'canopy'
     | 'birdhouse'
     | 'hawthorn'
@@ -121,19 +120,12 @@ function computeZigzagCanopies(windowWidth: number, birdBelow: BirdLayout): Scen
   ];
 }
 
-/** Returns the scenery from back to front. */
-export function computeScenery(
-  frame: SceneFrame,
-  { birds, lawnArea }: MemoryLayout,
-): SceneryItem[] {
+/** Returns the hedge, its canopy and the lawn, from back to front. */
+export function computeHedge(frame: SceneFrame, { birds, lawnArea }: MemoryLayout): SceneryItem[] {
   const { width, height, isPortrait } = frame;
   const lawnTop = lawnArea.y - 0.2 * lawnArea.height;
   const lawn = { x: 0, y: lawnTop, width, height: height - lawnTop };
   return [
-    {
-      spriteName: 'orchard',
-      bounds: fitRectOver({ x: 0, y: 0, width, height }, 1, { x: 0.5, y: 0.36 }),
-    },
     ...(isPortrait
       ? computeZigzagCanopies(width, birds[birds.length - 2])
       : computeRowCanopies(width, birds[0])),

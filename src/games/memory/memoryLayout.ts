@@ -96,7 +96,7 @@ function computeFlowers(area: Rect): Rect[] {
 function splitPortraitLawn({ x, y, width, height }: Rect): LawnAreas {
   const margin = 0.03 * width;
   return {
-    companion: { x: x + 0.52 * width, y: y - 0.94 * height, width: height, height },
+    companion: { x: x + 0.52 * width, y: y - 0.84 * height, width: height, height },
     flowerArea: { x: x + margin, y, width: width - 2 * margin, height },
   };
 }

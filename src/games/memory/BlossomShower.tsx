@@ -15,12 +15,11 @@ import { memorySprites } from '../../assets/images/memory';
 import { sharedSprites } from '../../assets/images/shared';
 import { Sprite } from '../../components/Sprite';
 import { useSceneFrame } from '../../components/useSceneFrame';
-import { fitRectOver } from '../../layout/fitRect';
 import { getRectStyle } from '../../layout/geometry';
 import { CELEBRATION_DURATION_MS } from './MemorySession';
 
 const PARTICLE_COUNT = 45;
-const { rainbow, petal, bloomC4, bloomD4, bloomE4, bloomG4, bloomA4 } = memorySprites;
+const { petal, bloomC4, bloomD4, bloomE4, bloomG4, bloomA4 } = memorySprites;
 const PARTICLE_ASSETS = [
   bloomC4,
   petal,
@@ -36,17 +35,14 @@ const PARTICLE_WIDTH = 40;
 const SWAY_DISTANCE = 22;
 const SWAY_DEGREES = 35;
 const SWAY_COUNT = 2;
-/** A fraction of the window's height. */
-const RAINBOW_MIN_HEIGHT = 0.26;
 // Fractions of the celebration's duration.
 const FADE_FRACTION = 0.08;
 const FALL_FRACTION = 0.55;
 /** Multiples of it spread evenly over 0 to 1. */
 const GOLDEN_RATIO_FRACTION = 0.618;
 
-/** A rainbow, and flowers, petals and notes that fall. With reduced motion they only fade. */
-export function Celebration(): ReactNode {
-  const frame = useSceneFrame();
+/** Flowers, petals and notes that fall. With reduced motion they only fade. */
+export function BlossomShower(): ReactNode {
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(
@@ -62,19 +58,9 @@ export function Celebration(): ReactNode {
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [0, FADE_FRACTION, 1 - FADE_FRACTION, 1], [0, 1, 1, 0]),
   }));
-  const skyArea = {
-    x: 0,
-    y: frame.captionArea.y,
-    width: frame.width,
-    height: frame.height * RAINBOW_MIN_HEIGHT,
-  };
 
   return (
     <Animated.View style={[styles.overlay, fadeStyle]}>
-      <Sprite
-        asset={rainbow}
-        bounds={fitRectOver(skyArea, rainbow.aspectRatio, { x: 0.5, y: 0 })}
-      />
       {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
         <Particle key={index} index={index} progress={progress} />
       ))}
