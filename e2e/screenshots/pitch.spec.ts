@@ -1,7 +1,7 @@
 import { getBounds, getLocatorCentre } from '../support/TouchScreen';
 import { testAtEveryWindowSize } from '../support/testAtEveryWindowSize';
 
-const CLIMB_DURATION_MS = 600;
+const CLIMB_DURATION_MS = 300;
 
 testAtEveryWindowSize('pitch', async ({ page, app, touch, audio }) => {
   await app.launchGame('pitch');

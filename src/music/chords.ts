@@ -10,3 +10,5 @@ export const CHORD_VOICINGS: Record<Chord, readonly [Note, Note, Note]> = {
   G: ['D4', 'G4', 'B4'],
   Am: ['C4', 'E4', 'A4'],
 };
+
+export const CHORD_ROOTS: Record<Chord, Note> = { C: 'C4', F: 'F4', G: 'G4', Am: 'A4' };

@@ -1,18 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { pitchSprites } from '../../assets/images/pitch';
+import { PaintedLabel } from '../../components/PaintedLabel';
 import { Sprite } from '../../components/Sprite';
 import { TouchTarget } from '../../components/TouchTarget';
-import { useSceneFrame } from '../../components/useSceneFrame';
-import type { Rect } from '../../layout/geometry';
+import { getRectStyle, type Rect } from '../../layout/geometry';
+import { mapRect } from '../../layout/mapRect';
 import type { Chord } from '../../music/chords';
-import { NOTE_COLOURS } from '../../music/noteColours';
-import { getRaisedStyle } from '../../ui/getRaisedStyle';
-import { Text } from '../../ui/Text';
-import { COLOURS, RADII, SPACING, TEXT_STYLES } from '../../ui/tokens';
+import { TEXT_STYLES } from '../../ui/tokens';
 import { CHORD_EMBLEMS } from './pitchArt';
 
-const OUTLINE_WIDTH = 3;
+/** Fractions of the button's drawing. */
+const EMBLEM_AREA: Rect = { x: 0.23, y: 0.15, width: 0.54, height: 0.54 };
+const NAME_AREA: Rect = { x: -0.05, y: 0.73, width: 1.1, height: 0.26 };
+const HALO_AREA: Rect = { x: -0.09, y: -0.155, width: 1.18, height: 1.18 };
+const FONT_SIZE_RATIO = 0.16;
+const SHORT_NAME_LENGTH = 3;
+
+const SELECTED_EMBLEM_SCALE = 1.14;
+const GROWTH_TIMING = { duration: 160 };
 
 interface ChordButtonProps {
   chord: Chord;
@@ -21,17 +29,14 @@ interface ChordButtonProps {
   onSelect(): void;
 }
 
-/** The selected button is sunk, tinted and outlined, and its emblem is larger. */
+/** A slice of wood with the chord's emblem. The selected one is coloured and has a sun's rays. */
 export function ChordButton({ chord, bounds, isSelected, onSelect }: ChordButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { controlScale } = useSceneFrame();
-  const { sprite, root } = CHORD_EMBLEMS[chord];
-  const { tint, ink } = NOTE_COLOURS[root];
   const name = t(`music.chords.${chord}`);
-  const { fontSize, lineHeight } = TEXT_STYLES.caption;
-  const surfaceStyle = isSelected
-    ? getRaisedStyle(tint, ink, true)
-    : getRaisedStyle(COLOURS.paper, COLOURS.edge);
+  const drawingBounds = { ...bounds, x: 0, y: 0 };
+  const emblemStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: withTiming(isSelected ? SELECTED_EMBLEM_SCALE : 1, GROWTH_TIMING) }],
+  }));
 
   return (
     <TouchTarget
@@ -42,39 +47,28 @@ export function ChordButton({ chord, bounds, isSelected, onSelect }: ChordButton
       bounds={bounds}
       onActivate={onSelect}
     >
-      <View style={[styles.face, surfaceStyle]}>
-        {isSelected && <View style={[styles.outline, { borderColor: ink }]} />}
-        <View style={[styles.emblem, isSelected && styles.selectedEmblem]}>
-          <Sprite asset={sprite} />
-        </View>
-        <Text
-          variant="caption"
-          colour={isSelected ? ink : COLOURS.text}
-          allowFontScaling={false}
-          numberOfLines={1}
-          style={{ fontSize: fontSize * controlScale, lineHeight: lineHeight * controlScale }}
-        >
-          {name}
-        </Text>
+      <Sprite asset={pitchSprites.woodSlice} />
+      <View style={[StyleSheet.absoluteFill, !isSelected && styles.hidden]}>
+        <Sprite asset={pitchSprites.selectionHalo} bounds={mapRect(HALO_AREA, drawingBounds)} />
+        <Sprite asset={pitchSprites[`selectedWoodSlice${chord}`]} />
       </View>
+      <PaintedLabel
+        asset={name.length > SHORT_NAME_LENGTH ? pitchSprites.longTag : pitchSprites.shortTag}
+        bounds={drawingBounds}
+        textArea={NAME_AREA}
+        text={name}
+        fontSize={Math.max(TEXT_STYLES.caption.fontSize, bounds.width * FONT_SIZE_RATIO)}
+      />
+      <Animated.View
+        style={[styles.emblem, getRectStyle(mapRect(EMBLEM_AREA, drawingBounds)), emblemStyle]}
+      >
+        <Sprite asset={CHORD_EMBLEMS[chord]} />
+      </Animated.View>
     </TouchTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  face: {
-    flex: 1,
-    alignItems: 'center',
-    paddingVertical: SPACING.xs,
-    borderRadius: RADII.control,
-    pointerEvents: 'none',
-  },
-  outline: {
-    position: 'absolute',
-    inset: -OUTLINE_WIDTH,
-    borderWidth: OUTLINE_WIDTH,
-    borderRadius: RADII.control + OUTLINE_WIDTH,
-  },
-  emblem: { flex: 1, aspectRatio: 1 },
-  selectedEmblem: { transformOrigin: 'bottom', transform: [{ scale: 1.3 }] },
+  hidden: { opacity: 0 },
+  emblem: { pointerEvents: 'none' },
 });

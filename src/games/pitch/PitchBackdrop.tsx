@@ -3,15 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { pitchSprites } from '../../assets/images/pitch';
 import { Sprite } from '../../components/Sprite';
 import { useSceneFrame } from '../../components/useSceneFrame';
-import { fitRectOver } from '../../layout/fitRect';
+import { fitRectInside, fitRectOver } from '../../layout/fitRect';
 import { getRectStyle, type Rect } from '../../layout/geometry';
 import type { SceneFrame } from '../../layout/sceneFrame';
 import { computePitchLayout } from './pitchLayout';
 
 /** Keeps the horizon in view when a landscape window crops the square background. */
-const BACKGROUND_ANCHOR = { x: 0.42, y: 0.8 };
+const BACKGROUND_ANCHOR = { x: 0.42, y: 0.72 };
+const TOP_LEFT = { x: 0, y: 0 };
 const MIN_BIRCH_HEIGHT = 760;
-const MIN_FOLIAGE_WIDTH = 380;
+const FOLIAGE_WIDTH = 380;
 
 /** `heightRatio` above 1 gives a trunk another width, and shifts its markings. */
 function getBirchBounds(frame: SceneFrame, centreX: number, heightRatio: number): Rect {
@@ -25,17 +26,29 @@ function getBoughBounds(x: number, centreY: number, width: number): Rect {
   return { x, y: centreY - height / 2, width, height };
 }
 
-function CornerFoliage({ frame }: { frame: SceneFrame }): ReactNode {
-  const width = Math.max(frame.width * 0.58, MIN_FOLIAGE_WIDTH * frame.controlScale);
-  const size = { width, height: width / pitchSprites.canopyLeft.aspectRatio };
-  const rightX = frame.width - size.width;
-  const bottomY = frame.height - size.height;
+function Canopy({ frame }: { frame: SceneFrame }): ReactNode {
+  const width = FOLIAGE_WIDTH * frame.controlScale;
+  const bounds = { x: 0, y: 0, width, height: width / pitchSprites.canopyLeft.aspectRatio };
   return (
     <>
-      <Sprite asset={pitchSprites.canopyRight} bounds={{ ...size, x: rightX, y: 0 }} />
-      <Sprite asset={pitchSprites.canopyLeft} bounds={{ ...size, x: 0, y: 0 }} />
-      <Sprite asset={pitchSprites.undergrowthRight} bounds={{ ...size, x: rightX, y: bottomY }} />
-      <Sprite asset={pitchSprites.undergrowthLeft} bounds={{ ...size, x: 0, y: bottomY }} />
+      <Sprite asset={pitchSprites.canopyRight} bounds={{ ...bounds, x: frame.width - width }} />
+      <Sprite asset={pitchSprites.canopyLeft} bounds={bounds} />
+    </>
+  );
+}
+
+/** Its two halves always meet, so that the grass has no gap. */
+function Undergrowth({ frame }: { frame: SceneFrame }): ReactNode {
+  const width = Math.max(frame.width * 0.52, FOLIAGE_WIDTH * frame.controlScale);
+  const height = width / pitchSprites.undergrowthLeft.aspectRatio;
+  const bounds = { x: 0, y: frame.height - height, width, height };
+  return (
+    <>
+      <Sprite
+        asset={pitchSprites.undergrowthRight}
+        bounds={{ ...bounds, x: frame.width - width }}
+      />
+      <Sprite asset={pitchSprites.undergrowthLeft} bounds={bounds} />
     </>
   );
 }
@@ -44,7 +57,7 @@ function CornerFoliage({ frame }: { frame: SceneFrame }): ReactNode {
 export function PitchBackdrop(): ReactNode {
   const frame = useSceneFrame();
   const { web, threadAnchorY } = computePitchLayout(frame);
-  const { background, birch, bough } = pitchSprites;
+  const { background, birch, bough, sunlight } = pitchSprites;
   const windowBounds = { x: 0, y: 0, width: frame.width, height: frame.height };
   const leftX = frame.safeArea.x / 2;
 
@@ -53,6 +66,10 @@ export function PitchBackdrop(): ReactNode {
       <Sprite
         asset={background}
         bounds={fitRectOver(windowBounds, background.aspectRatio, BACKGROUND_ANCHOR)}
+      />
+      <Sprite
+        asset={sunlight}
+        bounds={fitRectInside(windowBounds, sunlight.aspectRatio, TOP_LEFT)}
       />
       <View style={[styles.mirrored, getRectStyle(getBoughBounds(web.x, web.y, web.width))]}>
         <Sprite asset={bough} />
@@ -65,7 +82,8 @@ export function PitchBackdrop(): ReactNode {
       )}
       <Sprite asset={birch} bounds={getBirchBounds(frame, web.x, 1)} />
       <Sprite asset={birch} bounds={getBirchBounds(frame, web.x + web.width, 1.15)} />
-      <CornerFoliage frame={frame} />
+      <Canopy frame={frame} />
+      <Undergrowth frame={frame} />
     </>
   );
 }

@@ -10,8 +10,7 @@ import { pitchSprites } from '../../assets/images/pitch';
 import { Sprite } from '../../components/Sprite';
 import { WordLabel } from '../../components/WordLabel';
 import { getRectStyle, type Rect } from '../../layout/geometry';
-import { getRaisedStyle } from '../../ui/getRaisedStyle';
-import { COLOURS, RADII } from '../../ui/tokens';
+import { COLOURS } from '../../ui/tokens';
 import { PITCH_CONCEPTS, type PitchConcept } from './PitchController';
 
 const FADE_KEYFRAMES = [0.88, 1];
@@ -32,12 +31,13 @@ export function PitchCue({ concept, bounds, progress }: PitchCueProps): ReactNod
 
   return (
     <Animated.View aria-hidden style={[styles.card, getRectStyle(bounds), fadeStyle]}>
+      <Sprite asset={pitchSprites.cuePaper} />
       {PITCH_CONCEPTS.map((name) => (
         <View key={name} style={[styles.picture, name !== concept && styles.hidden]}>
           <Sprite asset={pitchSprites[`${name}Cue`]} />
         </View>
       ))}
-      <View testID={`pitch-cue-${concept}`} style={styles.word}>
+      <View style={styles.word}>
         <WordLabel text={t(`pitch.concepts.${concept}`)} surfaceColour={COLOURS.accent} />
       </View>
     </Animated.View>
@@ -45,12 +45,8 @@ export function PitchCue({ concept, bounds, progress }: PitchCueProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  card: {
-    ...getRaisedStyle(COLOURS.paper, COLOURS.edge),
-    borderRadius: RADII.control,
-    pointerEvents: 'none',
-  },
-  picture: { position: 'absolute', left: '9%', top: '5%', width: '82%', height: '82%' },
+  card: { transform: [{ rotate: '-4deg' }], pointerEvents: 'none' },
+  picture: { position: 'absolute', left: '10%', top: '7%', width: '80%', height: '80%' },
   hidden: { opacity: 0 },
   word: { position: 'absolute', top: '87%', left: '-25%', right: '-25%' },
 });

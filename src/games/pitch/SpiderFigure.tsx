@@ -8,7 +8,7 @@ import { PoseLayer } from '../../components/PoseLayer';
 import { Sprite } from '../../components/Sprite';
 import { SPIDER_SPECIES, type SpiderSpecies } from './pitchArt';
 
-const LEG_SWING_DEGREES = 9;
+const LEG_SWING_DEGREES = 7;
 
 interface SpiderFigureProps {
   species: SpiderSpecies;

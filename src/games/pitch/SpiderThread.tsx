@@ -18,6 +18,8 @@ import { TOP_STEP } from './pitchSteps';
 
 const QUIVER_CYCLE_COUNT = 7;
 const QUIVER_AMPLITUDE = 4;
+/** The blur of a vibrating string: two nested pairs of arcs, in a 100 × 1000 view box. */
+const VIBRATION_PATH = 'M50 0Q140 500 50 1000Q-40 500 50 0M50 0Q100 500 50 1000Q0 500 50 0';
 
 interface SpiderThreadProps {
   layout: PitchLayout;
@@ -36,9 +38,9 @@ export function SpiderThread({
 }: SpiderThreadProps): ReactNode {
   const { threadAnchorY, threadLength, spiderSize } = layout;
   const end = getStepCentre(layout, spiderIndex, 0);
-  const width = spiderSize * 0.3;
+  const width = spiderSize * 0.44;
   const height = end.y - threadAnchorY;
-  const silkWidth = spiderSize * 0.02;
+  const silkWidth = Math.max(2, spiderSize * 0.014);
   const dewdropSize = Math.min((threadLength / TOP_STEP) * 0.8, spiderSize * 0.2);
   const quiverAmplitude = useReducedMotion() ? 0 : QUIVER_AMPLITUDE;
 
@@ -49,7 +51,7 @@ export function SpiderThread({
   });
   const envelopeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(noteProgress.get(), [0.5, 0.9], [1, 0], 'clamp'),
-    transform: [{ scaleX: interpolate(noteProgress.get(), [0, 1], [1, 0.05]) }],
+    transform: [{ scaleX: interpolate(noteProgress.get(), [0, 1], [1, 0.2]) }],
   }));
 
   const bounds = { x: end.x - width / 2, y: threadAnchorY, width, height };
@@ -58,11 +60,11 @@ export function SpiderThread({
       <Animated.View style={[StyleSheet.absoluteFill, envelopeStyle]}>
         <Svg width={width} height={height} viewBox="0 0 100 1000" preserveAspectRatio="none">
           <Path
-            d="M50 0Q140 500 50 1000Q-40 500 50 0Z"
-            fill={NOTE_COLOURS[note].pigment}
-            fillOpacity={0.5}
-            stroke={SILK_COLOUR}
-            strokeWidth={4}
+            d={VIBRATION_PATH}
+            fill={NOTE_COLOURS[note].tint}
+            fillOpacity={0.45}
+            stroke={NOTE_COLOURS[note].pigment}
+            strokeWidth={5}
           />
         </Svg>
       </Animated.View>

@@ -34,6 +34,7 @@ export function SpiderWeb({ bounds, selectedChord, rippleProgress }: SpiderWebPr
 
   return (
     <View style={[styles.web, getRectStyle(bounds)]}>
+      <Sprite asset={pitchSprites.webShade} />
       <Sprite asset={pitchSprites.webSpokes} />
       {CHORD_VOICINGS[selectedChord].map((note, bandIndex) => (
         <WebRings
@@ -50,7 +51,7 @@ export function SpiderWeb({ bounds, selectedChord, rippleProgress }: SpiderWebPr
             key={chord}
             style={[StyleSheet.absoluteFill, chord !== selectedChord && styles.hidden]}
           >
-            <Sprite asset={CHORD_EMBLEMS[chord].sprite} />
+            <Sprite asset={CHORD_EMBLEMS[chord]} />
           </View>
         ))}
       </Animated.View>

@@ -27,6 +27,7 @@ export function usePitchGame(): PitchGame {
   const [rippleProgress, replayRipple] = useReplayableProgress(RIPPLE_DURATION_MS);
   const [cueProgress, replayCue] = useReplayableProgress(CUE_DURATION_MS);
 
+  // Created once: its dependencies are stable while a game is open, and it must outlive a rotation.
   const [controller] = useState(
     () =>
       new PitchController({
