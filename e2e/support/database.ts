@@ -62,3 +62,11 @@ export async function failWrites(page: Page): Promise<void> {
 export async function failDatabaseOpening(page: Page): Promise<void> {
   await page.addInitScript(replaceWorkerSql, { pattern: '^PRAGMA', replacement: 'INVALID' });
 }
+
+/** Sets a play deadline that has passed when the schema is created. Call it before the first launch. */
+export async function seedExpiredDeadline(page: Page): Promise<void> {
+  await page.addInitScript(replaceWorkerSql, {
+    pattern: '^PRAGMA user_version = 1$',
+    replacement: `$&; UPDATE Settings SET playDeadlineAt = '${new Date().toISOString()}';`,
+  });
+}

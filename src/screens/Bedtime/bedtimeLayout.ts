@@ -7,14 +7,14 @@ export type BedtimeLayout = Record<'nest' | 'bird' | 'message', Rect>;
 
 // Each composition is scaled as a whole to fit the play area.
 const PORTRAIT_COMPOSITION = {
-  size: { width: 400, height: 620 },
-  nest: { x: -450, y: -50, width: 860, height: 430 },
-  message: { x: 24, y: 380, width: 352, height: 150 },
+  size: { width: 400, height: 560 },
+  nest: { x: -450, y: -84, width: 860, height: 430 },
+  message: { x: 8, y: 340, width: 384, height: 140 },
 };
 const LANDSCAPE_COMPOSITION = {
   size: { width: 720, height: 300 },
   nest: { x: -370, y: -60, width: 740, height: 370 },
-  message: { x: 372, y: 30, width: 332, height: 210 },
+  message: { x: 364, y: 0, width: 332, height: 210 },
 };
 
 /** In the units of nest.svg, from its left edge. */

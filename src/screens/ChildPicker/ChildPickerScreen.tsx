@@ -15,12 +15,13 @@ import { useSceneFrame } from '../../components/useSceneFrame';
 import { useProfiles, useSettings } from '../../context/storeHooks';
 import { useHintGesture } from '../../guidance/GuidanceContext';
 import { useStartPlaying } from '../../navigation/useStartPlaying';
-import { computePickerLayout } from './pickerLayout';
+import { computePickerCaptionArea, computePickerLayout } from './pickerLayout';
 import { PlayerTile } from './PlayerTile';
 
 export function ChildPickerScreen(): ReactNode {
+  const frame = useSceneFrame();
   return (
-    <ChildScreen testID="screen-child-picker">
+    <ChildScreen testID="screen-child-picker" captionArea={computePickerCaptionArea(frame)}>
       <ChildPickerScene />
     </ChildScreen>
   );

@@ -1,4 +1,4 @@
-import type { Rect, Size } from '../../layout/geometry';
+import { createCentredRect, getCentre, type Rect, type Size } from '../../layout/geometry';
 import type { SceneFrame } from '../../layout/sceneFrame';
 
 export interface PickerLayout {
@@ -16,6 +16,7 @@ const TITLE_SIZE = { width: 298, height: 57 };
 const MIN_TILE_WIDTH = 136;
 const MAX_TILE_WIDTH = 240;
 const NAME_HEIGHT = 40;
+const CAPTION_HEIGHT = 44;
 const MARGIN = 8;
 
 /** The visible fraction of the next column, which shows that the grid scrolls. */
@@ -69,36 +70,43 @@ function createScrollingGrid(options: GridOptions): Grid {
   const rowCount = Math.max(1, Math.floor(area.height / minRowHeight));
   const rowHeight = area.height / rowCount;
   const maxTileWidth = rowHeight - NAME_HEIGHT * controlScale;
-  const wholeColumnCount = Math.ceil(area.width / maxTileWidth - NEXT_COLUMN_FRACTION);
-  const size = createTileSize(area.width / (wholeColumnCount + NEXT_COLUMN_FRACTION), options);
+  const wholeColumnCount = Math.round(area.width / maxTileWidth - NEXT_COLUMN_FRACTION);
+  const columnWidth = area.width / (wholeColumnCount + NEXT_COLUMN_FRACTION);
+  const size = createTileSize(Math.min(columnWidth, maxTileWidth), options);
 
   const columnCount = Math.ceil(tileCount / rowCount);
-  const maxOffset = Math.max(0, columnCount * size.width - area.width);
+  const maxOffset = Math.max(0, columnCount * columnWidth - area.width);
   const tiles = createRange(tileCount).map((index) => {
     const columnIndex = Math.floor(index / rowCount);
+    const x = area.x + columnIndex * columnWidth + (columnWidth - size.width) / 2;
     const y = area.y + (index % rowCount) * rowHeight + (rowHeight - size.height) / 2;
-    return { bounds: { ...size, x: area.x + columnIndex * size.width, y }, snapIndex: columnIndex };
+    return { bounds: { ...size, x, y }, snapIndex: columnIndex };
   });
   const snapOffsets = createRange(columnCount).map((index) =>
-    Math.min(maxOffset, index * size.width),
+    Math.min(maxOffset, index * columnWidth),
   );
   return { tiles, contentWidth: windowWidth + maxOffset, snapOffsets };
 }
 
+/** The title takes the caption's usual place, so the caption goes to the bottom of the window. */
+export function computePickerCaptionArea({ safeArea, controlScale }: SceneFrame): Rect {
+  const height = CAPTION_HEIGHT * controlScale;
+  return { ...safeArea, y: safeArea.y + safeArea.height - height, height };
+}
+
 export function computePickerLayout(frame: SceneFrame, tileCount: number): PickerLayout {
-  const { playArea, controlScale } = frame;
+  const { playArea, captionArea, controlScale } = frame;
   const margin = MARGIN * controlScale;
-  const title = {
-    x: playArea.x + (playArea.width - TITLE_SIZE.width * controlScale) / 2,
-    y: playArea.y,
-    width: TITLE_SIZE.width * controlScale,
-    height: TITLE_SIZE.height * controlScale,
-  };
+  const title = createCentredRect(
+    { x: getCentre(playArea).x, y: getCentre(captionArea).y },
+    TITLE_SIZE.width * controlScale,
+    TITLE_SIZE.height * controlScale,
+  );
   const area = {
     x: playArea.x + margin,
-    y: title.y + title.height,
+    y: playArea.y,
     width: playArea.width - 2 * margin,
-    height: playArea.height - title.height - margin,
+    height: computePickerCaptionArea(frame).y - playArea.y,
   };
   const options = { area, tileCount, windowWidth: frame.width, controlScale };
 

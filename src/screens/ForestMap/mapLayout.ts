@@ -31,34 +31,36 @@ export interface MapLayout {
 const PANORAMA_SIZE = { width: 3072, height: 1280 };
 const FIRST_STOP_X = 340;
 const STOP_SPACING = 480;
-const STOP_WIDTH = 340;
-const MAX_ANIMAL_HEIGHT = 350;
-/** The ground, branch or water on which each stop's animals stand. */
-const ANIMAL_BASE_Y: Record<GameId, number> = {
-  tempo: 866,
-  pitch: 846,
-  harmony: 812,
-  dynamics: 872,
-  rhythm: 864,
-  memory: 830,
+const STOP_WIDTH = 400;
+const MAX_ANIMAL_HEIGHT = 362;
+/** `baseY` is the ground, swing or water on which the animals stand. */
+const ANIMAL_PLACEMENTS: Record<GameId, { width: number; baseY: number }> = {
+  tempo: { width: 400, baseY: 850 },
+  pitch: { width: 400, baseY: 846 },
+  harmony: { width: 372, baseY: 816 },
+  dynamics: { width: 376, baseY: 858 },
+  rhythm: { width: 400, baseY: 852 },
+  memory: { width: 400, baseY: 846 },
 };
 /** Relative to the stop's x. */
 const SIGN = { x: 0, y: 858, width: 180, height: 84 };
-const LEAF = { x: 146, y: 806, width: 72, height: 72 };
-const BIRD = { x: -80, y: 810, width: 160, height: 160 };
+const LEAF = { x: 150, y: 798, width: 84, height: 84 };
+const BIRD = { x: -80, y: 822, width: 160, height: 160 };
 const BIRD_DISTANCE_TO_STOP = 92;
 const BIRD_WAITING_DISTANCE_TO_STOP = 118;
 
 const FOREGROUND_HEIGHT = 200;
-const FOREGROUND_MIN_Y = 950;
-/** A window that ends above this has no room for the foreground below the path. */
-const FOREGROUND_MIN_WINDOW_BOTTOM = 1100;
+/** A window that ends above this has no room for the foreground and the small animals below the path. */
+const FOREGROUND_MIN_WINDOW_BOTTOM = 1150;
+/** Where such a window ends at the lowest, so that it cuts none of those animals. */
+const PATH_BOTTOM = 1022;
 
 /** One stop and the edge of the next. */
 const PORTRAIT_VISIBLE_WIDTH = 590;
-const PORTRAIT_STOP_LEFT = 200;
-const PHONE_VISIBLE_HEIGHT = 560;
-/** Added to the visible height for each unit of `controlScale` above 1. */
+const PORTRAIT_STOP_LEFT = 206;
+const LANDSCAPE_VISIBLE_HEIGHT = 560;
+// Added to the visible size for each unit of `controlScale` above 1.
+const TABLET_EXTRA_WIDTH = 260;
 const TABLET_EXTRA_HEIGHT = 400;
 /** A wider window would show the ends of the distant layer. */
 const MAX_VISIBLE_WIDTH = 1700;
@@ -82,46 +84,45 @@ export function getBirdWaitingX(stopIndex: number): number {
 }
 
 function computeScale({ width, height, isPortrait, controlScale }: SceneFrame): number {
-  if (isPortrait) return Math.max(width / PORTRAIT_VISIBLE_WIDTH, height / PANORAMA_SIZE.height);
-  const visibleHeight = PHONE_VISIBLE_HEIGHT + TABLET_EXTRA_HEIGHT * (controlScale - 1);
+  const tabletAmount = controlScale - 1;
+  if (isPortrait) {
+    const visibleWidth = PORTRAIT_VISIBLE_WIDTH + TABLET_EXTRA_WIDTH * tabletAmount;
+    return Math.max(width / visibleWidth, height / PANORAMA_SIZE.height);
+  }
+  const visibleHeight = LANDSCAPE_VISIBLE_HEIGHT + TABLET_EXTRA_HEIGHT * tabletAmount;
   return Math.max(height / visibleHeight, width / MAX_VISIBLE_WIDTH);
 }
 
 function computeStopLayout(stopIndex: number, panorama: Rect, minY: number): StopLayout {
   const gameId = GAME_IDS[stopIndex];
+  const { width, baseY } = ANIMAL_PLACEMENTS[gameId];
   const scale = panorama.width / PANORAMA_SIZE.width;
-  const top = Math.max(ANIMAL_BASE_Y[gameId] - MAX_ANIMAL_HEIGHT, (minY - panorama.y) / scale);
+  const top = Math.max(baseY - MAX_ANIMAL_HEIGHT, (minY - panorama.y) / scale);
   const x = getStopX(stopIndex) - STOP_WIDTH / 2;
   const area = { x, y: top, width: STOP_WIDTH, height: SIGN.y + SIGN.height - top };
   const stopOrigin = { x: (STOP_WIDTH / 2) * scale, y: -top * scale, width: scale, height: scale };
   return {
     gameId,
     bounds: mapRect(area, panorama, PANORAMA_SIZE),
-    animalArea: {
-      x: 0,
-      y: 0,
-      width: STOP_WIDTH * scale,
-      height: (ANIMAL_BASE_Y[gameId] - top) * scale,
-    },
+    animalArea: mapRect({ x: -width / 2, y: top, width, height: baseY - top }, stopOrigin),
     sign: mapRect(SIGN, stopOrigin),
     leaf: mapRect(LEAF, stopOrigin),
   };
 }
 
-function computeForegroundTop(
-  { height }: SceneFrame,
-  panorama: Rect,
-  scale: number,
-): number | null {
-  if (height < panorama.y + FOREGROUND_MIN_WINDOW_BOTTOM * scale) return null;
-  return Math.max(height - FOREGROUND_HEIGHT * scale, panorama.y + FOREGROUND_MIN_Y * scale);
+/** Returns the y, in drawing units, of the window's bottom edge. */
+function computeWindowBottom(visibleHeight: number): number {
+  const bottom = visibleHeight + (PANORAMA_SIZE.height - visibleHeight) * TOP_CROP_RATIO;
+  return bottom < FOREGROUND_MIN_WINDOW_BOTTOM ? Math.min(bottom, PATH_BOTTOM) : bottom;
 }
 
 export function computeMapLayout(frame: SceneFrame): MapLayout {
   const scale = computeScale(frame);
   const width = PANORAMA_SIZE.width * scale;
   const height = PANORAMA_SIZE.height * scale;
-  const panorama = { x: 0, y: (frame.height - height) * TOP_CROP_RATIO, width, height };
+  const windowBottom = computeWindowBottom(frame.height / scale);
+  const hasForeground = windowBottom >= FOREGROUND_MIN_WINDOW_BOTTOM;
+  const panorama = { x: 0, y: frame.height - windowBottom * scale, width, height };
   const stopLeft = frame.isPortrait
     ? PORTRAIT_STOP_LEFT * scale
     : frame.width * LANDSCAPE_STOP_POSITION;
@@ -129,7 +130,7 @@ export function computeMapLayout(frame: SceneFrame): MapLayout {
   return {
     scale,
     panorama,
-    foregroundTop: computeForegroundTop(frame, panorama, scale),
+    foregroundTop: hasForeground ? frame.height - FOREGROUND_HEIGHT * scale : null,
     stops: GAME_IDS.map((_, index) => computeStopLayout(index, panorama, frame.playArea.y)),
     snapOffsets: GAME_IDS.map((_, index) =>
       clamp(getStopX(index) * scale - stopLeft, 0, width - frame.width),

@@ -8,17 +8,17 @@ export type LaunchLayout = Record<'title' | 'subtitle' | 'stump' | 'bird' | 'pla
 // Each composition is scaled as a whole to fit the play area.
 const PORTRAIT_COMPOSITION = {
   size: { width: 400, height: 630 },
-  title: { x: 10, y: -8, width: 382, height: 118 },
+  title: { x: 28, y: -2, width: 350, height: 108 },
   subtitle: { x: 51, y: 104, width: 298, height: 57 },
-  stump: { x: 4, y: 152, width: 392, height: 350 },
+  stump: { x: 12, y: 162, width: 376, height: 336 },
   playButton: { x: 74, y: 510, width: 252, height: 104 },
 };
 const LANDSCAPE_COMPOSITION = {
-  size: { width: 760, height: 300 },
-  title: { x: 384, y: -4, width: 382, height: 118 },
-  subtitle: { x: 420, y: 110, width: 298, height: 57 },
-  stump: { x: -8, y: -50, width: 392, height: 350 },
-  playButton: { x: 443, y: 182, width: 252, height: 104 },
+  size: { width: 800, height: 306 },
+  title: { x: 404, y: 0, width: 363, height: 112 },
+  subtitle: { x: 434, y: 110, width: 298, height: 57 },
+  stump: { x: 20, y: -50, width: 392, height: 350 },
+  playButton: { x: 457, y: 182, width: 252, height: 104 },
 };
 
 /** In the units of stump.svg. */
