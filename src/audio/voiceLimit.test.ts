@@ -11,9 +11,10 @@ function createFixture() {
   const engine = new FakeAudioEngine();
   const scope = createSoundScope(engine, [], 1);
   scope.open();
-  const limiter = createVoiceLimiter(scope);
+  const onChange = jest.fn();
+  const limiter = createVoiceLimiter(scope, onChange);
   const playNotes = (...notes: Note[]) => notes.forEach((note) => limiter.play(`owl_${note}`));
-  return { engine, limiter, playNotes };
+  return { engine, limiter, onChange, playNotes };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -62,10 +63,10 @@ describe('createVoiceLimiter', () => {
     expect(limiter.getVoices().map(({ key }) => key)).toEqual(['owl_D4']);
   });
 
-  it('notifies a listener only after the sound has started', () => {
-    const { engine, limiter, playNotes } = createFixture();
+  it('reports a change only after the sound has started', () => {
+    const { engine, onChange, playNotes } = createFixture();
     const keysAtNotification: string[][] = [];
-    limiter.subscribe(() => keysAtNotification.push(engine.getPlayingKeys()));
+    onChange.mockImplementation(() => keysAtNotification.push(engine.getPlayingKeys()));
 
     playNotes('C4');
 

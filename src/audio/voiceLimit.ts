@@ -12,19 +12,20 @@ export interface ActiveVoice {
 export interface VoiceLimiter {
   /** Starts `key`, or restarts it if it still sounds. Either way it becomes the newest voice. */
   play(key: SoundKey): void;
-  /** Returns the sounding voices, oldest first. The array is stable until the next change. */
+  /** Returns the sounding voices, oldest first. */
   getVoices(): readonly ActiveVoice[];
-  subscribe(listener: () => void): () => void;
 }
 
 /** Keeps at most `MAX_VOICE_COUNT` voices sounding, by stopping the oldest. */
-export function createVoiceLimiter(player: Pick<SoundPlayer, 'play' | 'stop'>): VoiceLimiter {
-  const listeners = new Set<() => void>();
+export function createVoiceLimiter(
+  player: Pick<SoundPlayer, 'play' | 'stop'>,
+  onChange: (voices: readonly ActiveVoice[]) => void,
+): VoiceLimiter {
   let voices: readonly ActiveVoice[] = [];
 
   function setVoices(value: readonly ActiveVoice[]): void {
     voices = value;
-    for (const listener of listeners) listener();
+    onChange(voices);
   }
 
   function removeVoice(voiceId: VoiceId): void {
@@ -43,9 +44,5 @@ export function createVoiceLimiter(player: Pick<SoundPlayer, 'play' | 'stop'>): 
       setVoices([...otherVoices, { id, key }]);
     },
     getVoices: () => voices,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
   };
 }

@@ -1,7 +1,7 @@
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import type { VoiceId } from '../../audio/audioEngine';
 import { useSoundPlayer } from '../../audio/SoundProvider';
-import { createVoiceLimiter } from '../../audio/voiceLimit';
+import { createVoiceLimiter, type ActiveVoice } from '../../audio/voiceLimit';
 import { useGuidance } from '../../guidance/GuidanceContext';
 import type { Note } from '../../music/notes';
 import type { Pointer, PointerHandlers } from '../../touch/pointerTracker';
@@ -44,8 +44,12 @@ function useRecentGroup(): [OwlGroup, (group: OwlGroup) => void] {
 export function useOwlChoir(owls: readonly OwlLayout[]): OwlChoir {
   const soundPlayer = useSoundPlayer();
   const { conceptNamer } = useGuidance();
-  const limiter = useMemo(() => createVoiceLimiter(soundPlayer), [soundPlayer]);
-  const voices = useSyncExternalStore(limiter.subscribe, limiter.getVoices);
+  const [voices, setVoices] = useState<readonly ActiveVoice[]>([]);
+  // State changes in a transition: an urgent render after each finger would stagger a chord's notes.
+  const limiter = useMemo(
+    () => createVoiceLimiter(soundPlayer, (value) => startTransition(() => setVoices(value))),
+    [soundPlayer],
+  );
   const [notesByPointerId] = useState(() => new Map<number, Note>());
   const [recentGroup, reportGroup] = useRecentGroup();
 
@@ -55,7 +59,7 @@ export function useOwlChoir(owls: readonly OwlLayout[]): OwlChoir {
     const soundingKeys = limiter.getVoices().map(({ key }) => key);
     const group = classifyGroup(countHeldSingers(notesByPointerId.values(), soundingKeys));
     if (group === 'solo') return;
-    reportGroup(group);
+    startTransition(() => reportGroup(group));
     conceptNamer.nameConcept(GROUP_WORDS[group]);
   }
 
