@@ -28,5 +28,5 @@ export const GroupCue = memo(function GroupCue({ bounds, group }: GroupCueProps)
 });
 
 const styles = StyleSheet.create({
-  content: { flex: 1, paddingHorizontal: '4%', paddingBottom: '4%' },
+  content: { flex: 1, paddingHorizontal: '7%', paddingBottom: '3%' },
 });

@@ -1,5 +1,6 @@
 import { fitRectInside } from '../../layout/fitRect';
-import { createCentredRect, type Point, type Rect } from '../../layout/geometry';
+import { createCentredRect, getCentre, type Point, type Rect } from '../../layout/geometry';
+import { mapRect } from '../../layout/mapRect';
 import type { SceneFrame } from '../../layout/sceneFrame';
 import { NOTES, type Note } from '../../music/notes';
 import {
@@ -37,48 +38,37 @@ const COMPANION_SIZE = 80;
 const PORTRAIT_CAPTION_WIDTH = 208;
 
 const MARGIN = 8;
-const CUE_SIZE = 120;
+const CUE_SIZE = 126;
 /** The smallest phone has no height to spare, but a tablet keeps the top owl clear of the buttons. */
 const TABLET_TOP_MARGIN = 60;
 
-/** Maps composition units to points. */
-interface Placement {
-  origin: Point;
-  scale: number;
-}
-
-function transformPoint({ x, y }: Point, { origin, scale }: Placement): Point {
-  return { x: origin.x + x * scale, y: origin.y + y * scale };
-}
-
-function transformRect(rect: Rect, placement: Placement): Rect {
-  const { scale } = placement;
-  return {
-    ...transformPoint(rect, placement),
-    width: rect.width * scale,
-    height: rect.height * scale,
-  };
-}
-
-/** Fits the composition below the corner buttons. In portrait it takes the frame's caption band. */
-function computePlacement({ bounds, anchor }: Composition, frame: SceneFrame): Placement {
+/**
+ * Fits the composition below the corner buttons, over the frame's caption band, and returns the
+ * window bounds of its unit square.
+ */
+function computeUnitSquare({ bounds, anchor }: Composition, frame: SceneFrame): Rect {
   const { safeArea, leadingButton, controlScale } = frame;
   const top = leadingButton.y + leadingButton.height + (controlScale - 1) * TABLET_TOP_MARGIN;
   const area = { ...safeArea, y: top, height: safeArea.y + safeArea.height - top };
   const fitted = fitRectInside(area, bounds.width / bounds.height, anchor);
   const scale = fitted.width / bounds.width;
-  return { scale, origin: { x: fitted.x - bounds.x * scale, y: fitted.y - bounds.y * scale } };
+  return {
+    x: fitted.x - bounds.x * scale,
+    y: fitted.y - bounds.y * scale,
+    width: scale,
+    height: scale,
+  };
 }
 
-function computeOwlLayout(note: Note, composition: Composition, placement: Placement): OwlLayout {
+function computeOwlLayout(note: Note, composition: Composition, unitSquare: Rect): OwlLayout {
   const { target, feetY, owlScale, label } = composition.perches[note];
   const { width, height } = composition.targetSize;
-  const art = transformRect(OWL_DRAWING, { origin: { x: target.x, y: feetY }, scale: owlScale });
+  const art = mapRect(OWL_DRAWING, { x: target.x, y: feetY, width: owlScale, height: owlScale });
   return {
     note,
-    bounds: transformRect(createCentredRect(target, width, height), placement),
-    art: transformRect(art, placement),
-    label: transformPoint(label, placement),
+    bounds: mapRect(createCentredRect(target, width, height), unitSquare),
+    art: mapRect(art, unitSquare),
+    label: getCentre(mapRect(createCentredRect(label, 0), unitSquare)),
   };
 }
 
@@ -115,13 +105,13 @@ function computeCaptionArea(frame: SceneFrame, scale: number, companion: Rect): 
 
 export function computeHarmonyLayout(frame: SceneFrame): HarmonyLayout {
   const composition = frame.isPortrait ? PORTRAIT_COMPOSITION : LANDSCAPE_COMPOSITION;
-  const placement = computePlacement(composition, frame);
-  const { origin, scale } = placement;
+  const unitSquare = computeUnitSquare(composition, frame);
+  const scale = unitSquare.width;
   const { companion, cue } = computeCornerLayout(frame, scale);
   return {
-    owls: NOTES.map((note) => computeOwlLayout(note, composition, placement)),
-    branch: transformRect(composition.branch, placement),
-    branchRootX: origin.x + BRANCH_ROOT_X * scale,
+    owls: NOTES.map((note) => computeOwlLayout(note, composition, unitSquare)),
+    branch: mapRect(composition.branch, unitSquare),
+    branchRootX: unitSquare.x + BRANCH_ROOT_X * scale,
     companion,
     cue,
     captionArea: computeCaptionArea(frame, scale, companion),
