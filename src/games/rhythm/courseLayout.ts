@@ -40,7 +40,7 @@ const FONT_SIZE = 47;
 
 /** Keeps the word at 15 pt or more. */
 const MIN_SIGN_SCALE = 0.32;
-const SIGN_SCALE_PER_TRACK_HEIGHT = 0.0055;
+const SIGN_SCALE_PER_TRACK_HEIGHT = 0.0052;
 /** Between the sign and the hare's forepaws. */
 const SIGN_MARGIN = { x: 6, y: 3 };
 

@@ -20,9 +20,9 @@ export const BEFORE_RUN_TIME_MS = -2 * CROUCH_DURATION_MS;
 const FLIGHT_FRACTION = 0.8;
 const LAND_POSE_FLIGHT_PROGRESS = 0.62;
 
-export function getHopCount(noteValue: NoteValue, runDurationMs = RACE_DURATION_MS): number {
-  'worklet';
-  return runDurationMs / NOTE_VALUE_DURATIONS_MS[noteValue];
+/** Returns the number of hops in a race. */
+export function getHopCount(noteValue: NoteValue): number {
+  return RACE_DURATION_MS / NOTE_VALUE_DURATIONS_MS[noteValue];
 }
 
 function createGroundHop(pose: HarePose, landedCount: number, hopCount: number): Hop {
@@ -36,7 +36,7 @@ function createGroundHop(pose: HarePose, landedCount: number, hopCount: number):
  */
 export function computeHop(noteValue: NoteValue, timeMs: number, runDurationMs: number): Hop {
   'worklet';
-  const hopCount = getHopCount(noteValue, runDurationMs);
+  const hopCount = runDurationMs / NOTE_VALUE_DURATIONS_MS[noteValue];
   if (timeMs < 0) {
     return createGroundHop(timeMs < -CROUCH_DURATION_MS ? 'sit' : 'crouch', 0, hopCount);
   }

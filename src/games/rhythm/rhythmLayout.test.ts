@@ -37,6 +37,16 @@ describe.each(WINDOW_SIZES)('the rhythm layout at $name', (windowSize) => {
     expect(findRhythmTarget(layout, getCentre(lane.hare), timeMs)).toBeUndefined();
   });
 
+  it('selects a hare that is touched on its eye', () => {
+    const eyeOffset = { x: -10, y: -330 };
+    const selectedTargets = layout.lanes.map(({ start, hareScale }) => {
+      const eye = { x: start.x + eyeOffset.x * hareScale, y: start.y + eyeOffset.y * hareScale };
+      return findRhythmTarget(layout, eye, BEFORE_RUN_TIME_MS);
+    });
+
+    expect(selectedTargets).toEqual(['half', 'quarter', 'eighth']);
+  });
+
   it('leaves 8, 16 and 32 footprints', () => {
     expect(layout.lanes.map((lane) => computeFootprints(lane).length)).toEqual([8, 16, 32]);
   });

@@ -84,16 +84,19 @@ function computeLanes(area: Rect, trackX: number, proportions: LaneProportions):
     laneBottom += height;
     const trackY = laneBottom - trackHeight;
     const startX = area.x + startMargin + getOffsetX(laneBottom);
+    const groundY = trackY + trackHeight * GROUND_DEPTH_RATIO;
+    // A touch area reaches up to the feet of the hare behind, so that it includes the face.
+    const hareY = Math.max(groundY - height, area.y);
     const hareScale = largestScale * HARE_SIZE_RATIOS[noteValue];
     const hareWidth = Math.max((noseX - tailX) * hareScale, MIN_TARGET_SIZE);
     const hareX = startX + (noseX - forepaws.x) * hareScale - hareWidth;
     return {
       noteValue,
       track: { x: trackX + getOffsetX(laneBottom), y: trackY, height: trackHeight },
-      start: { x: startX, y: trackY + trackHeight * GROUND_DEPTH_RATIO },
+      start: { x: startX, y: groundY },
       runLength,
       hareScale,
-      hare: { x: hareX, y: laneBottom - height, width: hareWidth, height },
+      hare: { x: hareX, y: hareY, width: hareWidth, height: groundY - hareY },
     };
   });
 }
