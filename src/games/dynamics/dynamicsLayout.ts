@@ -31,7 +31,7 @@ const LILY_PAD_ASPECT_RATIO = 280 / 100;
 /** As fractions of the toad's drawing. */
 const MOUTH = { x: 0.775, y: 0.42 };
 
-const BUBBLE_SIZE_RATIOS: Record<Dynamic, number> = { p: 1, mf: 1.45, f: 2 };
+const BUBBLE_SIZE_RATIOS: Record<Dynamic, number> = { p: 1, mf: 1.38, f: 1.86 };
 /** Leaves room for the word under a bubble that pops at the edge of the window. */
 const BUBBLE_MARGIN = 16;
 const CAPTION_MARGIN = 4;
