@@ -39,7 +39,7 @@ export function createSignal(
   computeSample: (timeSeconds: number, index: number) => number,
 ): Signal {
   const length = Math.round(durationSeconds * sampleRate);
-  const samples = Float32Array.from({ length }, (_, index) =>
+  const samples = new Float32Array(length).map((_, index) =>
     computeSample(index / sampleRate, index),
   );
   return { samples, sampleRate };

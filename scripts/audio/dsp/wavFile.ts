@@ -10,7 +10,7 @@ const FULL_SCALE = 32767;
 export function readWavFile(filePath: string): Signal {
   const wav = new WaveFile(readFileSync(filePath));
   const { sampleRate } = wav.fmt as { sampleRate: number };
-  const samples = Float32Array.from(wav.getSamples(true), (sample) => sample / FULL_SCALE);
+  const samples = new Float32Array(wav.getSamples(true)).map((sample) => sample / FULL_SCALE);
   return { samples, sampleRate };
 }
 
