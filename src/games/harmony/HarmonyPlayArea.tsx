@@ -47,6 +47,7 @@ export function HarmonyPlayArea(): ReactNode {
       <View style={[styles.mirror, getRectStyle(companion)]}>
         <CompanionBird bounds={{ ...companion, x: 0, y: 0 }} />
       </View>
+      <GroupCue bounds={cue} group={recentGroup} />
       {/* A lower owl is in front, so that no tail covers a face. Side by side, a singer comes forward. */}
       <View collapsable={false} style={styles.owls}>
         {[...owls].reverse().map((owl) => (
@@ -59,7 +60,6 @@ export function HarmonyPlayArea(): ReactNode {
           />
         ))}
       </View>
-      <GroupCue bounds={cue} group={recentGroup} />
       {singers.slice(1).map((owl, index) => (
         <StarGarland
           key={owl.note}

@@ -28,7 +28,7 @@ const BREATH_AMPLITUDE = 0.02;
 const STRETCH_AMPLITUDE = 0.1;
 /** The wing's angle when folded and when open. Any higher, it would cover a neighbour's face. */
 const WING_ANGLES_DEGREES = [-85, -28];
-const FLAP_ANGLE_DEGREES = 24;
+const FLAP_ANGLE_DEGREES = 10;
 /** The folded wings give way to the open ones at this fraction of the opening. */
 const POSE_SWITCH_THRESHOLD = 0.1;
 
