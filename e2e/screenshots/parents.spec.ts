@@ -10,7 +10,7 @@ const DIALOG_FADE_MS = 500;
 const FAMILY = [
   { name: 'Léa', visitedGameCount: 4 },
   { name: 'Maximilien-Alexandre' },
-  { name: 'Zoé 🐻', visitedGameCount: 6 },
+  { name: 'Zoé', visitedGameCount: 6 },
 ];
 
 /** Captures a scrolling page from top to bottom, as `<stateName>-1`, `<stateName>-2`, … */

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Text } from './Text';
@@ -25,6 +26,8 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  const safeAreaMargins = { marginTop: top, marginBottom: bottom };
   return (
     <Modal
       transparent
@@ -36,19 +39,27 @@ export function ConfirmDialog({
       onRequestClose={onCancel}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.scrollContent}>
-        <Card testID="confirm-dialog" style={styles.dialog} onAccessibilityEscape={onCancel}>
+        <Card
+          testID="confirm-dialog"
+          style={[styles.dialog, safeAreaMargins]}
+          onAccessibilityEscape={onCancel}
+        >
           <Text role="heading" variant="heading">
             {title}
           </Text>
           <Text colour={COLOURS.secondaryText}>{message}</Text>
           <View style={styles.actions}>
-            <Button
-              testID="confirm-button"
-              variant="destructive"
-              label={confirmLabel}
-              onPress={onConfirm}
-            />
-            <Button testID="cancel-button" label={cancelLabel} onPress={onCancel} />
+            <View style={styles.action}>
+              <Button testID="cancel-button" label={cancelLabel} onPress={onCancel} />
+            </View>
+            <View style={styles.action}>
+              <Button
+                testID="confirm-button"
+                variant="destructive"
+                label={confirmLabel}
+                onPress={onConfirm}
+              />
+            </View>
           </View>
         </Card>
       </ScrollView>
@@ -62,7 +73,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACING.lg,
+    padding: SPACING.md,
   },
   dialog: {
     width: '100%',
@@ -71,5 +82,11 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     borderRadius: RADII.panel,
   },
-  actions: { marginTop: SPACING.sm, gap: SPACING.md },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: SPACING.sm,
+    gap: SPACING.sm + SPACING.xs,
+  },
+  action: { flexGrow: 1, maxWidth: '100%' },
 });

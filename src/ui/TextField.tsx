@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLOURS.paper,
     color: COLOURS.text,
     fontFamily: FONTS.regular,
-    fontSize: TEXT_STYLES.heading.fontSize,
+    fontSize: TEXT_STYLES.body.fontSize,
   },
   focusedInput: { borderColor: COLOURS.primary, outlineColor: COLOURS.primary, outlineWidth: 1 },
   invalidInput: { borderColor: TINTS.terracotta.ink, outlineColor: TINTS.terracotta.ink },

@@ -5,10 +5,19 @@ import { RADII, SPACING } from '../../ui/tokens';
 
 export const BANNER_SUBJECT_HEIGHT = 148;
 
-/** A painted clearing at the top of a card, with `children` standing in its middle. */
-export function ClearingBanner({ children }: { children: ReactNode }): ReactNode {
+interface ClearingBannerProps {
+  subjectHeight?: number;
+  children: ReactNode;
+}
+
+/** A painted clearing, with `children` standing in its middle. */
+export function ClearingBanner({
+  subjectHeight = BANNER_SUBJECT_HEIGHT,
+  children,
+}: ClearingBannerProps): ReactNode {
+  const size = subjectHeight + 2 * SPACING.md;
   return (
-    <View aria-hidden style={styles.banner}>
+    <View aria-hidden style={[styles.banner, { height: size, minWidth: size }]}>
       <Image
         source={parentsSprites.clearing.source}
         resizeMode="cover"
@@ -22,7 +31,6 @@ export function ClearingBanner({ children }: { children: ReactNode }): ReactNode
 
 const styles = StyleSheet.create({
   banner: {
-    height: BANNER_SUBJECT_HEIGHT + 2 * SPACING.md,
     paddingBottom: SPACING.md,
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -15,6 +15,7 @@ import { useBackAction } from '../../navigation/useBackAction';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { COLOURS, SPACING } from '../../ui/tokens';
+import { CornerBranch } from './CornerBranch';
 import { Illustration } from './Illustration';
 import { SaveFailureNotice } from './SaveFailureNotice';
 import { useIsInputBlocked } from './useIsInputBlocked';
@@ -23,7 +24,6 @@ const MAX_CONTENT_WIDTHS = { narrow: 640, wide: 1040 } as const;
 /** In a lower window, the title and the footer scroll with the content, beside the exit button. */
 const MIN_REGULAR_WINDOW_HEIGHT = 500;
 const MAX_TITLE_FONT_SCALE = 1.3;
-const BRANCH_HEIGHT = 96;
 const FLOWER_BORDER_HEIGHT = 72;
 
 interface ParentPageProps {
@@ -63,7 +63,7 @@ export function ParentPage(props: ParentPageProps): ReactNode {
       role="heading"
       variant="display"
       maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-      style={styles.title}
+      style={isCompact ? styles.compactTitle : styles.title}
     >
       {title}
     </Text>
@@ -71,11 +71,7 @@ export function ParentPage(props: ParentPageProps): ReactNode {
 
   return (
     <View testID={testID} aria-busy={isInputBlocked} style={styles.page}>
-      <Illustration
-        asset={parentsSprites.cornerBranch}
-        height={BRANCH_HEIGHT}
-        style={styles.branch}
-      />
+      <CornerBranch />
       {/* Android draws edge to edge and does not resize the window, so it needs the padding too. */}
       <KeyboardAvoidingView
         behavior="padding"
@@ -135,7 +131,6 @@ export function ParentPage(props: ParentPageProps): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: COLOURS.page },
-  branch: { position: 'absolute', top: 0, right: 0 },
   body: { flex: 1 },
   compactBody: { flexDirection: 'row' },
   header: {
@@ -150,6 +145,11 @@ const styles = StyleSheet.create({
   dividedHeader: { borderColor: COLOURS.edge },
   compactHeader: { paddingLeft: SPACING.md, paddingTop: SPACING.md },
   title: { flexShrink: 1 },
+  compactTitle: {
+    marginTop: SPACING.lg - SPACING.xs,
+    marginHorizontal: SPACING.sm,
+    marginBottom: -SPACING.sm,
+  },
   column: {
     width: '100%',
     alignSelf: 'center',

@@ -26,14 +26,16 @@ export function ParentAreaScreen({ navigation }: ScreenProps<'ParentArea'>): Rea
     >
       <Columns
         first={
-          <ProfilesSection
-            onEdit={(profileId) => navigation.navigate('ProfileEditor', { profileId })}
-            onOpenProgress={(profileId) => navigation.navigate('ProfileProgress', { profileId })}
-          />
+          <>
+            <ProfilesSection
+              onEdit={(profileId) => navigation.navigate('ProfileEditor', { profileId })}
+              onOpenProgress={(profileId) => navigation.navigate('ProfileProgress', { profileId })}
+            />
+            <PlayLimitSection />
+          </>
         }
         second={
           <>
-            <PlayLimitSection />
             <SoundSection />
             <Section heading={t('parents.more.heading')}>
               <RowGroup>

@@ -47,11 +47,11 @@ export function ParentGuideScreen({ navigation }: ScreenProps<'ParentGuide'>): R
                 ))}
               </RowGroup>
             </Section>
-            <SongSection />
           </>
         }
         second={
           <>
+            <SongSection />
             <ScreenTimeSection />
             <DeviceLockSection />
           </>

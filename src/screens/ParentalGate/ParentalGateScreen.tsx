@@ -10,6 +10,7 @@ import {
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { parentsSprites } from '../../assets/images/parents';
+import { CornerBranch } from '../../components/parents/CornerBranch';
 import { Illustration } from '../../components/parents/Illustration';
 import { useIsInputBlocked } from '../../components/parents/useIsInputBlocked';
 import { useSceneFrame } from '../../components/useSceneFrame';
@@ -72,7 +73,8 @@ export function ParentalGateScreen({ route }: ScreenProps<'ParentalGate'>): Reac
         collapsable={false}
         style={styles.screen}
       >
-        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <CornerBranch />
+        <KeyboardAvoidingView behavior="padding" style={styles.body}>
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
@@ -118,6 +120,7 @@ export function ParentalGateScreen({ route }: ScreenProps<'ParentalGate'>): Reac
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLOURS.page },
+  body: { flex: 1 },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
   row: { flexDirection: 'row' },
   panel: {

@@ -10,7 +10,7 @@ import { CHOICE_PICTURE_SIZE, PictureChoices } from './PictureChoices';
 
 const BIRD_BOUNDS = { x: 0, y: 0, width: CHOICE_PICTURE_SIZE, height: CHOICE_PICTURE_SIZE };
 /** Three to a line on a phone in portrait, and six elsewhere. */
-const MIN_ANIMAL_CHOICE_WIDTH = 88;
+const MIN_ANIMAL_CHOICE_WIDTH = 92;
 
 interface AvatarFieldsProps {
   fields: ProfileFields;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { getRaisedStyle } from '../../ui/getRaisedStyle';
+import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { COLOURS, RADII, SPACING, TINTS } from '../../ui/tokens';
@@ -38,10 +38,9 @@ export function PictureChoices<Value extends string>(props: PictureChoicesProps<
       <Text variant="label" style={styles.label}>
         {label}
       </Text>
-      <View style={styles.choices}>
+      <Card style={styles.choices}>
         {values.map((value) => {
           const isSelected = value === selectedValue;
-          const faceColour = isSelected ? TINTS.fern.surface : COLOURS.paper;
           return (
             <Pressable
               key={value}
@@ -52,7 +51,7 @@ export function PictureChoices<Value extends string>(props: PictureChoicesProps<
               style={({ pressed }) => [
                 styles.choice,
                 { minWidth: minChoiceWidth },
-                getRaisedStyle(faceColour, COLOURS.edge, pressed),
+                pressed && styles.pressedChoice,
                 isSelected && styles.selectedChoice,
               ]}
             >
@@ -70,7 +69,7 @@ export function PictureChoices<Value extends string>(props: PictureChoicesProps<
             </Pressable>
           );
         })}
-      </View>
+      </Card>
     </View>
   );
 }
@@ -78,17 +77,18 @@ export function PictureChoices<Value extends string>(props: PictureChoicesProps<
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
   label: { marginHorizontal: SPACING.sm },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, rowGap: SPACING.sm },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.xs },
   choice: {
     flexGrow: 1,
     paddingVertical: SPACING.sm,
-    borderRadius: RADII.control,
+    borderRadius: RADII.card - SPACING.xs,
     borderWidth: 2,
     borderColor: 'transparent',
     alignItems: 'center',
     gap: SPACING.xs,
   },
-  selectedChoice: { borderColor: COLOURS.primary },
+  pressedChoice: { backgroundColor: COLOURS.recess },
+  selectedChoice: { borderColor: COLOURS.primary, backgroundColor: TINTS.fern.surface, zIndex: 1 },
   picture: { width: CHOICE_PICTURE_SIZE, height: CHOICE_PICTURE_SIZE },
   checkMark: {
     position: 'absolute',

@@ -1,16 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { BANNER_SUBJECT_HEIGHT, ClearingBanner } from '../../components/parents/ClearingBanner';
+import { Keyboard } from 'react-native';
 import { ParentPage } from '../../components/parents/ParentPage';
 import { useStoreActions } from '../../context/storeHooks';
 import type { ScreenProps } from '../../navigation/routes';
-import { MAX_NAME_LENGTH } from '../../profiles/profileName';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
-import { TextField } from '../../ui/TextField';
 import { AvatarFields } from './AvatarFields';
+import { IdentityFields } from './IdentityFields';
 import { useFieldReveal } from './useFieldReveal';
 import { useProfileForm } from './useProfileForm';
 
@@ -63,29 +60,12 @@ export function ProfileEditorScreen({
         />
       }
     >
-      <ClearingBanner>
-        <Avatar
-          birdColour={fields.birdColour}
-          avatarAnimal={fields.avatarAnimal}
-          size={BANNER_SUBJECT_HEIGHT}
-        />
-      </ClearingBanner>
-      <View onLayout={handleFieldLayout}>
-        <TextField
-          testID="name-input"
-          errorTestID="name-error"
-          label={t('parents.editor.name')}
-          error={
-            nameError && t(`parents.editor.nameErrors.${nameError}`, { maxLength: MAX_NAME_LENGTH })
-          }
-          value={fields.name}
-          onChangeText={(name) => changeFields({ name })}
-          autoCapitalize="words"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="done"
-        />
-      </View>
+      <IdentityFields
+        fields={fields}
+        nameError={nameError}
+        onChange={changeFields}
+        onLayout={handleFieldLayout}
+      />
       <AvatarFields fields={fields} onChange={changeFields} />
       {profileId !== undefined && (
         <Button
