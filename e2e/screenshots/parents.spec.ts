@@ -6,7 +6,7 @@ import { failDatabaseOpening, failWrites, seedProfiles } from '../support/databa
 import { testAtEveryWindowSize } from '../support/testAtEveryWindowSize';
 import { getLocatorCentre } from '../support/TouchScreen';
 
-const DIALOG_FADE_MS = 500;
+const SETTLE_MS = 1100;
 const FAMILY = [
   { name: 'Léa', visitedGameCount: 4 },
   { name: 'Maximilien-Alexandre' },
@@ -26,8 +26,8 @@ async function capturePage(page: Page, app: AppDriver, stateName: string, maxCou
   }
 }
 
-async function captureDialog(page: Page, app: AppDriver, stateName: string) {
-  await page.waitForTimeout(DIALOG_FADE_MS);
+async function captureWhenSettled(page: Page, app: AppDriver, stateName: string) {
+  await page.waitForTimeout(SETTLE_MS);
   await app.captureScreenshot(stateName);
 }
 
@@ -40,6 +40,23 @@ async function doubleTextSize(page: Page) {
   });
   await page.addStyleTag({ content: rules.join('\n') });
 }
+
+/** react-native-web does not wire a screen reader's activation, so this calls the React prop. */
+function callAccessibilityTap(element: Element): void {
+  const [, ownFiber] =
+    Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
+  let fiber = ownFiber;
+  while (!fiber.memoizedProps.onAccessibilityTap) fiber = fiber.return;
+  fiber.memoizedProps.onAccessibilityTap();
+}
+
+testAtEveryWindowSize('parents, gate question', async ({ page, app, parentArea }) => {
+  await app.launch();
+  await parentArea.openGate();
+  await page.getByTestId('gate-dots').evaluate(callAccessibilityTap);
+  await page.getByRole('button', { name: 'Valider' }).tap();
+  await app.captureScreenshot('gate-question');
+});
 
 testAtEveryWindowSize('parents, fresh install', async ({ page, app, parentArea, touch }) => {
   await app.launch();
@@ -55,15 +72,15 @@ testAtEveryWindowSize('parents, fresh install', async ({ page, app, parentArea, 
   await parentArea.navigate('add-profile-button', 'profile-editor');
   await capturePage(page, app, 'editor-new');
   await parentArea.tap('save-button');
-  await captureDialog(page, app, 'editor-empty-name');
+  await captureWhenSettled(page, app, 'editor-empty-name');
   await page.getByTestId('name-input').fill('Marie-Charlotte Anastasia');
   await app.captureScreenshot('editor-long-name');
   await page.getByTestId('name-input').fill('Léa');
   await failWrites(page);
   await parentArea.tap('save-button');
-  await captureDialog(page, app, 'editor-save-failure');
+  await captureWhenSettled(page, app, 'editor-save-failure');
   await parentArea.tap('back-button');
-  await captureDialog(page, app, 'editor-discard-dialog');
+  await captureWhenSettled(page, app, 'editor-discard-dialog');
   await parentArea.navigate('confirm-button', 'parent-area');
   await app.captureScreenshot('parent-area-save-failure');
 });
@@ -79,7 +96,7 @@ testAtEveryWindowSize('parents, family', async ({ page, app, parentArea }) => {
   await parentArea.navigate('progress-row-0', 'profile-progress');
   await capturePage(page, app, 'progress-played');
   await parentArea.tap('reset-progress-button');
-  await captureDialog(page, app, 'progress-reset-dialog');
+  await captureWhenSettled(page, app, 'progress-reset-dialog');
   await parentArea.navigate('cancel-button', 'profile-progress');
   await parentArea.navigate('back-button', 'parent-area');
   await parentArea.navigate('progress-row-1', 'profile-progress');
@@ -89,7 +106,15 @@ testAtEveryWindowSize('parents, family', async ({ page, app, parentArea }) => {
   await parentArea.navigate('profile-row-1', 'profile-editor');
   await capturePage(page, app, 'editor-existing');
   await parentArea.tap('delete-button');
-  await captureDialog(page, app, 'editor-delete-dialog');
+  await captureWhenSettled(page, app, 'editor-delete-dialog');
+  await parentArea.navigate('confirm-button', 'parent-area');
+
+  await page.clock.setFixedTime(Date.now() + 11 * 60_000);
+  await app.setInBackground(false);
+  await page
+    .getByTestId('remaining-time')
+    .evaluate((node) => node.scrollIntoView({ block: 'center' }));
+  await captureWhenSettled(page, app, 'parent-area-limit-expired');
 });
 
 testAtEveryWindowSize('parents, guide', async ({ page, app, parentArea }) => {
@@ -119,7 +144,7 @@ testAtEveryWindowSize('parents, 30 profiles', async ({ page, app, parentArea }) 
   await parentArea.open();
   await capturePage(page, app, 'parent-area-30-collapsed', 2);
   await parentArea.tap('show-all-profiles-button');
-  await captureDialog(page, app, 'parent-area-30-expanded');
+  await captureWhenSettled(page, app, 'parent-area-30-expanded');
 });
 
 testAtEveryWindowSize('parents, 200 % text', async ({ page, app, parentArea, touch }) => {
@@ -137,5 +162,5 @@ testAtEveryWindowSize('parents, 200 % text', async ({ page, app, parentArea, tou
   await parentArea.navigate('profile-row-1', 'profile-editor');
   await capturePage(page, app, 'large-text-editor', 2);
   await parentArea.tap('delete-button');
-  await captureDialog(page, app, 'large-text-dialog');
+  await captureWhenSettled(page, app, 'large-text-dialog');
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
@@ -7,6 +7,8 @@ import { Text } from './Text';
 import { COLOURS, RADII, SPACING } from './tokens';
 
 const MAX_DIALOG_WIDTH = 460;
+/** The second half of a double tap on the button that opened the dialog must not confirm it. */
+const INPUT_DELAY_MS = 400;
 
 interface ConfirmDialogProps {
   title: string;
@@ -28,6 +30,13 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const safeAreaMargins = { marginTop: top, marginBottom: bottom };
+  const [isInputBlocked, setIsInputBlocked] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsInputBlocked(false), INPUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Modal
       transparent
@@ -48,7 +57,7 @@ export function ConfirmDialog({
             {title}
           </Text>
           <Text colour={COLOURS.secondaryText}>{message}</Text>
-          <View style={styles.actions}>
+          <View style={[styles.actions, isInputBlocked && styles.blockedActions]}>
             <View style={styles.action}>
               <Button testID="cancel-button" label={cancelLabel} onPress={onCancel} />
             </View>
@@ -88,5 +97,6 @@ const styles = StyleSheet.create({
     marginTop: SPACING.sm,
     gap: SPACING.sm + SPACING.xs,
   },
+  blockedActions: { pointerEvents: 'none' },
   action: { flexGrow: 1, maxWidth: '100%' },
 });

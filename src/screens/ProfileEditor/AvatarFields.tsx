@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { ANIMAL_SPRITES } from '../../components/animalSprites';
 import { StillBird } from '../../components/Bird/StillBird';
 import { Sprite } from '../../components/Sprite';
@@ -9,8 +10,8 @@ import { ANIMALS, BIRD_COLOURS } from '../../profiles/childProfile';
 import { CHOICE_PICTURE_SIZE, PictureChoices } from './PictureChoices';
 
 const BIRD_BOUNDS = { x: 0, y: 0, width: CHOICE_PICTURE_SIZE, height: CHOICE_PICTURE_SIZE };
-/** Three to a line on a phone in portrait, and six elsewhere. */
-const MIN_ANIMAL_CHOICE_WIDTH = 92;
+/** In a narrower window, the six animals take two lines of three. */
+const MIN_SINGLE_LINE_WINDOW_WIDTH = 600;
 
 interface AvatarFieldsProps {
   fields: ProfileFields;
@@ -19,6 +20,7 @@ interface AvatarFieldsProps {
 
 export function AvatarFields({ fields, onChange }: AvatarFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const isSingleLine = useWindowDimensions().width >= MIN_SINGLE_LINE_WINDOW_WIDTH;
   return (
     <>
       <PictureChoices
@@ -39,7 +41,7 @@ export function AvatarFields({ fields, onChange }: AvatarFieldsProps): ReactNode
         onSelect={(avatarAnimal) => onChange({ avatarAnimal })}
         getLabel={(animal) => t(`common.animals.${animal}`)}
         renderPicture={(animal) => <Sprite asset={ANIMAL_SPRITES[animal].badge} />}
-        minChoiceWidth={MIN_ANIMAL_CHOICE_WIDTH}
+        minChoiceWidth={isSingleLine ? '16%' : '33%'}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type DimensionValue } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -16,7 +16,7 @@ interface PictureChoicesProps<Value extends string> {
   getLabel(value: Value): string;
   renderPicture(value: Value): ReactNode;
   /** Sets how many choices share a line. A longer label still widens its choice. */
-  minChoiceWidth: number;
+  minChoiceWidth: DimensionValue;
   /** Each choice has the test id `<testIDPrefix>-<value>`. */
   testIDPrefix: string;
 }

@@ -102,6 +102,13 @@ it('keeps the profile when its deletion is cancelled', async () => {
   expect(repository.getStoredData().profiles).toEqual([LEA]);
 });
 
+it('does not let a double tap confirm a deletion', async () => {
+  const { repository } = await renderExistingProfileEditor();
+  fireEvent.press(screen.getByTestId('delete-button'));
+  await pressTestId('confirm-button');
+  expect(repository.getStoredData().profiles).toEqual([LEA]);
+});
+
 it('leads to Launch after the last profile is deleted', async () => {
   await renderExistingProfileEditor();
   await pressButton('Supprimer');
