@@ -26,6 +26,8 @@ import { SequenceFlowers } from './SequenceFlowers';
 import { useMemorySession } from './useMemorySession';
 
 const SUCCESS_CHEER_DURATION_MS = 1400;
+/** Enough to show the gesture without giving a long sequence away. */
+const HINT_NOTE_COUNT = 2;
 const VEIL_OPACITY = 0.32;
 
 function getCheerDurationMs(sequence: MemorySequence): number {
@@ -41,7 +43,7 @@ export function MemoryPlayArea(): ReactNode {
 
   useHintGesture(() =>
     sequence.notes
-      .slice(sequence.inputIndex)
+      .slice(sequence.inputIndex, sequence.inputIndex + HINT_NOTE_COUNT)
       .map((note) => [getCentre(layout.birds[PENTATONIC_NOTES.indexOf(note)].bounds)]),
   );
 

@@ -1,7 +1,7 @@
 import { BIRD_COLOURS } from '../../../../src/profiles/childProfile';
 import type { SpriteDefinition, SpriteDefinitions } from '../../spriteDefinition';
 
-const SCALE = 1.6;
+const SCALE = 2;
 
 function definePart(drawing: string, part: string, pose?: string): SpriteDefinition {
   return { drawing, scale: SCALE, parts: [part], pose };
