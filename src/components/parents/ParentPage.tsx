@@ -23,7 +23,7 @@ import { useIsInputBlocked } from './useIsInputBlocked';
 const MAX_CONTENT_WIDTHS = { narrow: 640, wide: 1040 } as const;
 /** In a lower window, the title and the footer scroll with the content, beside the exit button. */
 const MIN_REGULAR_WINDOW_HEIGHT = 500;
-const MAX_TITLE_FONT_SCALE = 1.3;
+export const MAX_TITLE_FONT_SCALE = 1.3;
 const FLOWER_BORDER_HEIGHT = 72;
 
 interface ParentPageProps {

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { parentsSprites } from '../../assets/images/parents';
 import { CornerBranch } from '../../components/parents/CornerBranch';
 import { Illustration } from '../../components/parents/Illustration';
+import { MAX_TITLE_FONT_SCALE } from '../../components/parents/ParentPage';
 import { useIsInputBlocked } from '../../components/parents/useIsInputBlocked';
 import { useSceneFrame } from '../../components/useSceneFrame';
 import { useStoreActions } from '../../context/storeHooks';
@@ -80,12 +81,20 @@ export function ParentalGateScreen({ route }: ScreenProps<'ParentalGate'>): Reac
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, isLandscape && styles.row, safeAreaPadding]}
           >
-            <Illustration
-              asset={parentsSprites.gardenGate}
-              height={pictureWidth / parentsSprites.gardenGate.aspectRatio}
-            />
+            {/* The keyboard needs the picture's room. */}
+            {!isQuestionShown && (
+              <Illustration
+                asset={parentsSprites.gardenGate}
+                height={pictureWidth / parentsSprites.gardenGate.aspectRatio}
+              />
+            )}
             <View style={styles.panel}>
-              <Text role="heading" variant="display" style={styles.text}>
+              <Text
+                role="heading"
+                variant="display"
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                style={styles.text}
+              >
                 {t('parents.gate.title')}
               </Text>
               {isQuestionShown ? (
