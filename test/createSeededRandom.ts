@@ -1,5 +1,7 @@
+import type { Random } from '../src/random';
+
 /** Returns a Park–Miller generator of numbers in (0, 1). `seed` must be a positive integer. */
-export function createSeededRandom(seed: number): () => number {
+export function createSeededRandom(seed: number): Random {
   let state = seed;
   const drawNumber = (): number => {
     state = (state * 48_271) % 2_147_483_647;

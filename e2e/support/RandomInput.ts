@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { clamp, type Point } from '../../src/layout/geometry';
+import { pickRandomItem, type Random } from '../../src/random';
 import { WINDOW_SIZES } from '../../test/windowSizes';
 import type { AppDriver } from './AppDriver';
 import type { TouchScreen } from './TouchScreen';
@@ -11,7 +12,7 @@ const REST_DURATION_MS = 150;
 export class RandomInput {
   constructor(
     private readonly context: { page: Page; app: AppDriver; touch: TouchScreen },
-    private readonly random: () => number,
+    private readonly random: Random,
   ) {}
 
   async performAction(): Promise<void> {
@@ -23,15 +24,11 @@ export class RandomInput {
       [30, () => this.liftFinger()],
       [8, () => page.waitForTimeout(REST_DURATION_MS)],
       [4, () => touch.cancelAll()],
-      [2, () => app.setWindowSize(this.pick(WINDOW_SIZES))],
+      [2, () => app.setWindowSize(pickRandomItem(WINDOW_SIZES, this.random))],
       [1, () => this.visitBackground()],
     ];
     const actions = actionsByWeight.flatMap(([weight, action]) => Array(weight).fill(action));
-    await this.pick(actions)();
-  }
-
-  private pick<Item>(items: readonly Item[]): Item {
-    return items[Math.floor(this.random() * items.length)];
+    await pickRandomItem(actions, this.random)();
   }
 
   private findFreeFingerId(): number | undefined {
@@ -50,7 +47,8 @@ export class RandomInput {
     const visibleCentres = centres.filter(
       ({ x, y }) => x === clamp(x, 1, width) && y === clamp(y, 1, height),
     );
-    if (visibleCentres.length > 0 && this.random() < 0.5) return this.pick(visibleCentres);
+    if (visibleCentres.length > 0 && this.random() < 0.5)
+      return pickRandomItem(visibleCentres, this.random);
     return { x: this.random() * width, y: this.random() * height };
   }
 
@@ -67,12 +65,12 @@ export class RandomInput {
   private async moveFinger(): Promise<void> {
     const { touch } = this.context;
     if (touch.fingerIds.length > 0)
-      await touch.move(await this.drawPoint(), this.pick(touch.fingerIds));
+      await touch.move(await this.drawPoint(), pickRandomItem(touch.fingerIds, this.random));
   }
 
   private async liftFinger(): Promise<void> {
     const { touch } = this.context;
-    if (touch.fingerIds.length > 0) await touch.lift(this.pick(touch.fingerIds));
+    if (touch.fingerIds.length > 0) await touch.lift(pickRandomItem(touch.fingerIds, this.random));
   }
 
   private async visitBackground(): Promise<void> {

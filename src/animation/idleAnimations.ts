@@ -9,15 +9,17 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { computeSpreadFraction } from '../layout/computeSpreadFraction';
 
+/** The fraction by which a breath increases a character's height. */
+export const BREATH_AMPLITUDE = 0.02;
 const BREATH_DURATION_MS = 1700;
 const BLINK_DURATION_MS = 140;
 const BLINK_PERIOD_MS = 3800;
 
 /** Returns a delay that spreads characters with consecutive indices over `periodMs`. */
 function getStaggerMs(characterIndex: number, periodMs: number): number {
-  const goldenRatioFraction = 0.618;
-  return ((characterIndex * goldenRatioFraction) % 1) * periodMs;
+  return computeSpreadFraction(characterIndex) * periodMs;
 }
 
 /** Returns a value that eases from 0 to 1 and back forever. It stays at 0 with reduced motion. */

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useOscillation } from '../animation/idleAnimations';
-
-const BREATH_AMPLITUDE = 0.02;
+import { BREATH_AMPLITUDE, useOscillation } from '../animation/idleAnimations';
 
 interface BreathingProps {
   /** Keeps the characters of one scene out of phase. */
@@ -11,7 +9,7 @@ interface BreathingProps {
   children: ReactNode;
 }
 
-/** Fills its parent, and makes its children swell gently from their feet. */
+/** Fills its parent, and scales its children vertically from the bottom edge. */
 export function Breathing({ characterIndex, children }: BreathingProps): ReactNode {
   const breath = useOscillation(characterIndex);
   const breathStyle = useAnimatedStyle(() => ({

@@ -2,7 +2,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   cancelAnimation,
-  Easing,
   ReduceMotion,
   useAnimatedStyle,
   useDerivedValue,
@@ -10,6 +9,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { createEssentialTiming } from '../animation/essentialTiming';
 import { sharedSprites } from '../assets/images/shared';
 import { useGuidance } from '../guidance/GuidanceContext';
 import { computeHintPose, computeHintTimeline } from '../guidance/hintGesture';
@@ -34,9 +34,8 @@ export function HintHand({ onEnd }: { onEnd(): void }): ReactNode {
 
   useEffect(() => {
     const duration = timeline.durationMs;
-    const reduceMotion = ReduceMotion.Never;
-    const pass = withTiming(duration, { duration, easing: Easing.linear, reduceMotion });
-    elapsedMs.set(withRepeat(pass, REPEAT_COUNT, false, undefined, reduceMotion));
+    const playback = withTiming(duration, createEssentialTiming(duration));
+    elapsedMs.set(withRepeat(playback, REPEAT_COUNT, false, undefined, ReduceMotion.Never));
     const timer = setTimeout(onEnd, duration * REPEAT_COUNT);
     return () => {
       clearTimeout(timer);

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSpokenLine } from '../guidance/GuidanceContext';
 import { getRectStyle, type Rect } from '../layout/geometry';
 import { getRaisedStyle } from '../ui/getRaisedStyle';
+import { getScaledTextSize } from '../ui/getScaledTextSize';
 import { Text } from '../ui/Text';
-import { COLOURS, RADII, SPACING, TEXT_STYLES } from '../ui/tokens';
+import { COLOURS, RADII, SPACING } from '../ui/tokens';
 import { useSceneFrame } from './useSceneFrame';
 
 /** Larger text would leave `bounds` and cover a target. */
@@ -17,17 +18,13 @@ export function NarrationCaption({ bounds }: { bounds: Rect }): ReactNode {
   const line = useSpokenLine();
   if (!line) return null;
 
-  const { fontSize, lineHeight } = TEXT_STYLES.caption;
   return (
     <View style={[styles.area, getRectStyle(bounds)]}>
       <View testID="narration-caption" style={styles.paper}>
         <Text
           variant="caption"
           maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
-          style={[
-            styles.text,
-            { fontSize: fontSize * controlScale, lineHeight: lineHeight * controlScale },
-          ]}
+          style={[styles.text, getScaledTextSize('caption', controlScale)]}
         >
           {t(`narration.${line}`)}
         </Text>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getScaledTextSize } from '../ui/getScaledTextSize';
 import { Text } from '../ui/Text';
-import { COLOURS, RADII, SPACING, TEXT_STYLES } from '../ui/tokens';
+import { COLOURS, RADII, SPACING } from '../ui/tokens';
 import { useSceneFrame } from './useSceneFrame';
 
 interface WordLabelProps {
@@ -17,7 +18,7 @@ export function WordLabel({
   inkColour = COLOURS.text,
 }: WordLabelProps): ReactNode {
   const { controlScale } = useSceneFrame();
-  const { fontSize, lineHeight } = TEXT_STYLES.label;
+
   return (
     <View aria-hidden style={[styles.pill, { backgroundColor: surfaceColour }]}>
       <Text
@@ -25,7 +26,7 @@ export function WordLabel({
         colour={inkColour}
         allowFontScaling={false}
         numberOfLines={1}
-        style={{ fontSize: fontSize * controlScale, lineHeight: lineHeight * controlScale }}
+        style={getScaledTextSize('label', controlScale)}
       >
         {text}
       </Text>

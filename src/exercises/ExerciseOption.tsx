@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useFadeStyle } from '../animation/fadeAnimations';
 import { FADE_TIMING } from '../animation/fadeTiming';
 import { sharedSprites } from '../assets/images/shared';
 import { Sprite } from '../components/Sprite';
-import { fitRectInside } from '../layout/fitRect';
+import { ANCHORS, fitRectInside } from '../layout/fitRect';
 import { getRectStyle } from '../layout/geometry';
 import { getRaisedStyle } from '../ui/getRaisedStyle';
 import { Icon } from '../ui/Icon';
@@ -12,7 +13,6 @@ import { COLOURS, RADII } from '../ui/tokens';
 import type { ExerciseDefinition, RevealedOptionProps } from './exerciseDefinition';
 
 const SOUNDING_SCALE = 1.06;
-const BOTTOM_ANCHOR = { x: 0.5, y: 1 };
 
 interface ExerciseOptionProps extends RevealedOptionProps {
   definition: ExerciseDefinition;
@@ -36,12 +36,8 @@ export function ExerciseOption({
   const soundingStyle = useAnimatedStyle(() => ({
     transform: [{ scale: withTiming(isSounding ? SOUNDING_SCALE : 1, FADE_TIMING) }],
   }));
-  const noteStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isSounding ? 1 : 0, FADE_TIMING),
-  }));
-  const coverStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isRevealed ? 0 : 1, FADE_TIMING),
-  }));
+  const noteStyle = useFadeStyle(isSounding);
+  const coverStyle = useFadeStyle(!isRevealed);
 
   return (
     <Animated.View style={[styles.option, soundingStyle]}>
@@ -55,7 +51,7 @@ export function ExerciseOption({
         )}
       </View>
       <Animated.View style={[styles.layer, coverStyle]}>
-        <Sprite asset={cover} bounds={fitRectInside(square, cover.aspectRatio, BOTTOM_ANCHOR)} />
+        <Sprite asset={cover} bounds={fitRectInside(square, cover.aspectRatio, ANCHORS.bottom)} />
       </Animated.View>
       <Animated.View style={[styles.layer, noteStyle]}>
         <Sprite

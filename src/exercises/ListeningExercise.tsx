@@ -8,6 +8,7 @@ import { useDeclareSceneMode, useGuidance } from '../guidance/GuidanceContext';
 import { scheduleIdlePrompts } from '../guidance/idlePrompts';
 import type { Point } from '../layout/geometry';
 import { findNearestTarget } from '../layout/touchTargets';
+import { pickRandomItem } from '../random';
 import { RoundButton } from '../ui/RoundButton';
 import { CueCard } from './CueCard';
 import type { ExerciseDefinition } from './exerciseDefinition';
@@ -39,7 +40,7 @@ export function ListeningExercise({ definition, onEnd }: ListeningExerciseProps)
   const frame = useSceneFrame();
   const { activity, conceptNamer } = useGuidance();
   const { questions } = definition;
-  const [question] = useState(() => questions[Math.floor(Math.random() * questions.length)]);
+  const [question] = useState(() => pickRandomItem(questions, Math.random));
   const [state, setState] = useState(() => startExercise(definition, Math.random));
   const [audibleState, setAudibleState] = useState<ExerciseState | null>(null);
   const layout = computeExerciseLayout(frame);

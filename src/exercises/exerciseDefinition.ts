@@ -2,12 +2,10 @@ import type { ComponentType } from 'react';
 import type { SpriteAsset } from '../assets/spriteAsset';
 import type { SoundKey } from '../audio/soundManifest';
 import type { NarrationKey } from '../guidance/narrator';
+import type { Random } from '../random';
 
 /** The two ends of a concept. `more` is faster, higher, louder, several owls or quicker steps. */
 export type Pole = 'more' | 'less';
-
-/** Returns a number in [0, 1). */
-export type Random = () => number;
 
 export interface ExerciseSound {
   /** Played together. */

@@ -1,4 +1,4 @@
-import { createCentredRect, getCentre, type Rect } from '../layout/geometry';
+import { createCentredRect, createStandingRect, getCentre, type Rect } from '../layout/geometry';
 import type { SceneFrame } from '../layout/sceneFrame';
 
 interface ExerciseLayout {
@@ -9,10 +9,6 @@ interface ExerciseLayout {
 }
 
 const MARGIN = 8;
-
-function createSquareOnBaseline(centreX: number, baselineY: number, size: number): Rect {
-  return createCentredRect({ x: centreX, y: baselineY - size / 2 }, size);
-}
 
 /** From top to bottom: the card, the two options side by side, and the bird. */
 function computePortraitLayout(area: Rect): ExerciseLayout {
@@ -25,11 +21,11 @@ function computePortraitLayout(area: Rect): ExerciseLayout {
   const cardSize = Math.min(freeHeight - 3 * MARGIN, optionSize * 1.05);
   return {
     options: [
-      createSquareOnBaseline(centreX - area.width / 4, baselineY, optionSize),
-      createSquareOnBaseline(centreX + area.width / 4, baselineY, optionSize),
+      createStandingRect({ x: centreX - area.width / 4, y: baselineY }, optionSize),
+      createStandingRect({ x: centreX + area.width / 4, y: baselineY }, optionSize),
     ],
     cueCard: createCentredRect({ x: centreX, y: area.y + freeHeight / 2 }, cardSize),
-    companion: createSquareOnBaseline(centreX, bottom, companionSize),
+    companion: createStandingRect({ x: centreX, y: bottom }, companionSize),
   };
 }
 
@@ -44,11 +40,11 @@ function computeLandscapeLayout(area: Rect): ExerciseLayout {
   const baselineY = bottom - (area.height - 2 * MARGIN - optionSize) / 4;
   return {
     options: [
-      createSquareOnBaseline(centreX - optionOffset, baselineY, optionSize),
-      createSquareOnBaseline(centreX + optionOffset, baselineY, optionSize),
+      createStandingRect({ x: centreX - optionOffset, y: baselineY }, optionSize),
+      createStandingRect({ x: centreX + optionOffset, y: baselineY }, optionSize),
     ],
     cueCard: createCentredRect({ x: centreX, y: area.y + area.height * 0.29 }, cardSize),
-    companion: createSquareOnBaseline(centreX, bottom, cardSize * 0.7),
+    companion: createStandingRect({ x: centreX, y: bottom }, cardSize * 0.7),
   };
 }
 

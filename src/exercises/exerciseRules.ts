@@ -1,4 +1,5 @@
-import type { ExerciseContrasts, Pole, Random, SoundPair } from './exerciseDefinition';
+import type { Random } from '../random';
+import type { ExerciseContrasts, Pole, SoundPair } from './exerciseDefinition';
 
 export const QUESTION_COUNT = 5;
 const CORRECT_STREAK_TO_NARROW = 2;

@@ -10,6 +10,8 @@ export interface Size {
 
 export interface Rect extends Point, Size {}
 
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
 export function clamp(value: number, minimum: number, maximum: number): number {
   'worklet';
   return Math.min(maximum, Math.max(minimum, value));
@@ -21,6 +23,17 @@ export function getCentre(rect: Rect): Point {
 
 export function createCentredRect(centre: Point, width: number, height: number = width): Rect {
   return { x: centre.x - width / 2, y: centre.y - height / 2, width, height };
+}
+
+/** Returns the rectangle whose bottom edge is centred on `base`. */
+export function createStandingRect(base: Point, width: number, aspectRatio = 1): Rect {
+  const height = width / aspectRatio;
+  return { x: base.x - width / 2, y: base.y - height, width, height };
+}
+
+/** Returns the bounds of a view of this size in its own coordinates. */
+export function getLocalRect({ width, height }: Size): Rect {
+  return { x: 0, y: 0, width, height };
 }
 
 export function getDistance(first: Point, second: Point): number {

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import type { DerivedValue } from 'react-native-reanimated';
 import { useActivePlayer } from '../../context/storeHooks';
-import type { Rect } from '../../layout/geometry';
+import { getLocalRect, type Rect } from '../../layout/geometry';
 import { useIsYawning } from '../../playLimit/PlayLimitWatcher';
 import { DEFAULT_BIRD_COLOUR } from '../../profiles/childProfile';
+import { MirroredView } from '../MirroredView';
 import { Bird } from './Bird';
 import { useSpeakingBeak } from './useSpeakingBeak';
 
@@ -11,24 +12,30 @@ import { useSpeakingBeak } from './useSpeakingBeak';
 const CHARACTER_INDEX = 11;
 
 interface CompanionBirdProps {
-  /** A square. She faces right. */
+  /** A square. */
   bounds: Rect;
+  isFacingLeft?: boolean;
   walkPhase?: DerivedValue<number>;
 }
 
 /** The active player's bird, who speaks the narration. */
-export function CompanionBird({ bounds, walkPhase }: CompanionBirdProps): ReactNode {
+export function CompanionBird({
+  bounds,
+  isFacingLeft = false,
+  walkPhase,
+}: CompanionBirdProps): ReactNode {
   const colour = useActivePlayer()?.birdColour ?? DEFAULT_BIRD_COLOUR;
   const pose = useIsYawning() ? 'yawn' : 'idle';
   const singAmount = useSpeakingBeak();
-  return (
+  const bird = (
     <Bird
       colour={colour}
-      bounds={bounds}
+      bounds={isFacingLeft ? getLocalRect(bounds) : bounds}
       pose={pose}
       characterIndex={CHARACTER_INDEX}
       walkPhase={walkPhase}
       singAmount={singAmount}
     />
   );
+  return isFacingLeft ? <MirroredView bounds={bounds}>{bird}</MirroredView> : bird;
 }

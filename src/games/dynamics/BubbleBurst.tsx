@@ -1,12 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { createEssentialTiming } from '../../animation/essentialTiming';
+import { useOneShotProgress } from '../../animation/progressAnimations';
 import { dynamicsSprites } from '../../assets/images/dynamics';
 import type { SpriteAsset } from '../../assets/spriteAsset';
 import { NoteLabel } from '../../components/NoteLabel';
@@ -16,7 +13,6 @@ import { WordLabel } from '../../components/WordLabel';
 import { createCentredRect, getRectStyle } from '../../layout/geometry';
 import type { Dynamic } from '../../music/dynamics';
 import { POP_DURATION_MS, type Bubble } from './bubbleRules';
-import { createLessonTiming } from './createLessonTiming';
 
 /** The spray's final size, relative to its bubble: a loud burst is larger out of proportion. */
 const SPRAY_SCALES: Record<Dynamic, number> = { p: 1.6, mf: 2, f: 2.4 };
@@ -26,6 +22,12 @@ const SOUND_WAVES: Record<Dynamic, SpriteAsset> = {
   f: dynamicsSprites.forteWaves,
 };
 const CUE_SIZE = 170;
+const POP_TIMING = createEssentialTiming(POP_DURATION_MS);
+/** The exponent of the spray's ease-out. */
+const EXPANSION_EXPONENT = 8;
+// Fractions of the pop's progress.
+const SPRAY_FADE_KEYFRAMES = [0.25, 0.6];
+const CUE_FADE_KEYFRAMES = [0, 0.06, 0.8, 1];
 
 /** The spray of a popped bubble, then its note and its dynamic. It is hidden until the pop. */
 export function BubbleBurst({ bubble, diameter }: { bubble: Bubble; diameter: number }): ReactNode {
@@ -33,22 +35,18 @@ export function BubbleBurst({ bubble, diameter }: { bubble: Bubble; diameter: nu
   const { controlScale } = useSceneFrame();
   const { note, size } = bubble;
   const isPopped = bubble.popTimeMs !== null;
-  const progress = useSharedValue(0);
-
-  useEffect(() => {
-    if (isPopped) progress.set(withTiming(1, createLessonTiming(POP_DURATION_MS)));
-  }, [progress, isPopped]);
+  const progress = useOneShotProgress(POP_TIMING, isPopped);
 
   const finalScale = SPRAY_SCALES[size];
   const sprayStyle = useAnimatedStyle(() => {
-    const expansion = 1 - (1 - progress.get()) ** 8;
+    const expansion = 1 - (1 - progress.get()) ** EXPANSION_EXPONENT;
     return {
-      opacity: interpolate(progress.get(), [0.25, 0.6], [1, 0], 'clamp'),
+      opacity: interpolate(progress.get(), SPRAY_FADE_KEYFRAMES, [1, 0], 'clamp'),
       transform: [{ scale: interpolate(expansion, [0, 1], [1 / finalScale, 1]) }],
     };
   });
   const cueStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.get(), [0, 0.06, 0.8, 1], [0, 1, 1, 0]),
+    opacity: interpolate(progress.get(), CUE_FADE_KEYFRAMES, [0, 1, 1, 0]),
   }));
 
   const centre = { x: diameter / 2, y: diameter / 2 };

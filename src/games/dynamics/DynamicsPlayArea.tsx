@@ -1,12 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { dynamicsSprites } from '../../assets/images/dynamics';
 import { CompanionBird } from '../../components/Bird/CompanionBird';
 import { Sprite } from '../../components/Sprite';
 import { TouchSurface } from '../../components/TouchSurface';
 import { useSceneFrame } from '../../components/useSceneFrame';
 import { useHintGesture } from '../../guidance/GuidanceContext';
-import { getRectStyle, type Point } from '../../layout/geometry';
+import type { Point } from '../../layout/geometry';
 import { findTouchedBubble, getInflationCentre } from './bubblePath';
 import { computeDynamicsLayout } from './dynamicsLayout';
 import { FloatingBubble } from './FloatingBubble';
@@ -31,14 +30,10 @@ export function DynamicsPlayArea(): ReactNode {
       <Sprite asset={dynamicsSprites.ripples} bounds={layout.ripples} />
       <Toad bounds={layout.toad} newestBubble={bubbles.at(-1)} />
       <Sprite asset={dynamicsSprites.lilyPad} bounds={layout.lilyPad} />
-      <View style={[getRectStyle(layout.companion), styles.mirror]}>
-        <CompanionBird bounds={{ ...layout.companion, x: 0, y: 0 }} />
-      </View>
+      <CompanionBird bounds={layout.companion} isFacingLeft />
       {bubbles.map((bubble) => (
         <FloatingBubble key={bubble.id} bubble={bubble} layout={layout} onPop={popBubble} />
       ))}
     </TouchSurface>
   );
 }
-
-const styles = StyleSheet.create({ mirror: { transform: [{ scaleX: -1 }] } });

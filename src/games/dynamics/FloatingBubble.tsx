@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, {
   cancelAnimation,
-  Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { createEssentialTiming, EASE_IN_OUT } from '../../animation/essentialTiming';
+import { useOneShotProgress } from '../../animation/progressAnimations';
 import { dynamicsSprites } from '../../assets/images/dynamics';
 import { Sprite } from '../../components/Sprite';
 import { TouchTarget } from '../../components/TouchTarget';
@@ -18,7 +19,6 @@ import { Text } from '../../ui/Text';
 import { BubbleBurst } from './BubbleBurst';
 import { computeBubbleCentre, computeBubblePath, INFLATION_DURATION_MS } from './bubblePath';
 import { BUBBLE_LIFETIME_MS, type Bubble } from './bubbleRules';
-import { createLessonTiming } from './createLessonTiming';
 import type { DynamicsLayout } from './dynamicsLayout';
 
 interface FloatingBubbleProps {
@@ -28,7 +28,8 @@ interface FloatingBubbleProps {
 }
 
 const NAME_SIZE_RATIO = 0.27;
-const INFLATION_TIMING = createLessonTiming(INFLATION_DURATION_MS, Easing.inOut(Easing.quad));
+const LINE_HEIGHT_RATIO = 1.3;
+const INFLATION_TIMING = createEssentialTiming(INFLATION_DURATION_MS, EASE_IN_OUT);
 
 /** Follows the clock of the hit test on the UI thread, and stops when the bubble pops. */
 function useBubbleAgeMs({ spawnTimeMs, popTimeMs }: Bubble): SharedValue<number> {
@@ -38,7 +39,9 @@ function useBubbleAgeMs({ spawnTimeMs, popTimeMs }: Bubble): SharedValue<number>
     if (popTimeMs !== null) return undefined;
     const elapsedMs = performance.now() - spawnTimeMs;
     ageMs.set(elapsedMs);
-    ageMs.set(withTiming(BUBBLE_LIFETIME_MS, createLessonTiming(BUBBLE_LIFETIME_MS - elapsedMs)));
+    ageMs.set(
+      withTiming(BUBBLE_LIFETIME_MS, createEssentialTiming(BUBBLE_LIFETIME_MS - elapsedMs)),
+    );
     return () => cancelAnimation(ageMs);
   }, [ageMs, spawnTimeMs, popTimeMs]);
 
@@ -47,8 +50,7 @@ function useBubbleAgeMs({ spawnTimeMs, popTimeMs }: Bubble): SharedValue<number>
 
 function BubbleFilm({ bubble, diameter }: { bubble: Bubble; diameter: number }): ReactNode {
   const { t } = useTranslation();
-  const inflation = useSharedValue(0);
-  useEffect(() => inflation.set(withTiming(1, INFLATION_TIMING)), [inflation]);
+  const inflation = useOneShotProgress(INFLATION_TIMING);
   const inflationStyle = useAnimatedStyle(() => ({ transform: [{ scale: inflation.get() }] }));
   const fontSize = diameter * NAME_SIZE_RATIO;
 
@@ -59,7 +61,7 @@ function BubbleFilm({ bubble, diameter }: { bubble: Bubble; diameter: number }):
         variant="label"
         colour={NOTE_COLOURS[bubble.note].ink}
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: fontSize * 1.3 }}
+        style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
       >
         {t(`music.notes.${bubble.note}`)}
       </Text>

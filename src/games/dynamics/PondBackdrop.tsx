@@ -4,9 +4,10 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useOscillation } from '../../animation/idleAnimations';
 import { dynamicsSprites } from '../../assets/images/dynamics';
 import type { SpriteAsset } from '../../assets/spriteAsset';
+import { MirroredView } from '../../components/MirroredView';
 import { Sprite } from '../../components/Sprite';
 import { useSceneFrame } from '../../components/useSceneFrame';
-import { fitRectInside } from '../../layout/fitRect';
+import { ANCHORS, fitRectInside } from '../../layout/fitRect';
 import { getRectStyle, type Point, type Rect } from '../../layout/geometry';
 import { computePondLayout } from './pondLayout';
 
@@ -16,8 +17,6 @@ interface PlantPairProps {
   anchor: Point;
 }
 
-const TOP_LEFT = { x: 0, y: 0 };
-const BOTTOM_RIGHT = { x: 1, y: 1 };
 /** The mirror image is smaller, so that the scene is not symmetrical. */
 const MIRRORED_SCALE = 0.86;
 const HOVER_DISTANCE = 8;
@@ -30,9 +29,9 @@ function PlantPair({ asset, area, anchor }: PlantPairProps): ReactNode {
   return (
     <>
       <Sprite asset={asset} bounds={bounds} />
-      <View style={styles.mirror}>
+      <MirroredView>
         <Sprite asset={asset} bounds={fitRectInside(smallerArea, asset.aspectRatio, anchor)} />
-      </View>
+      </MirroredView>
     </>
   );
 }
@@ -55,10 +54,18 @@ export function PondBackdrop(): ReactNode {
     <View style={styles.backdrop}>
       <Sprite asset={dynamicsSprites.pond} bounds={layout.pond} />
       <Sprite asset={dynamicsSprites.lilyPad} bounds={layout.lilyPad} />
-      <PlantPair asset={dynamicsSprites.willow} area={layout.willowArea} anchor={TOP_LEFT} />
-      <PlantPair asset={dynamicsSprites.reeds} area={layout.reedsArea} anchor={BOTTOM_RIGHT} />
+      <PlantPair asset={dynamicsSprites.willow} area={layout.willowArea} anchor={ANCHORS.topLeft} />
+      <PlantPair
+        asset={dynamicsSprites.reeds}
+        area={layout.reedsArea}
+        anchor={ANCHORS.bottomRight}
+      />
       {layout.irisesArea && (
-        <PlantPair asset={dynamicsSprites.irises} area={layout.irisesArea} anchor={BOTTOM_RIGHT} />
+        <PlantPair
+          asset={dynamicsSprites.irises}
+          area={layout.irisesArea}
+          anchor={ANCHORS.bottomRight}
+        />
       )}
       <Dragonfly bounds={layout.dragonfly} />
     </View>
@@ -67,5 +74,4 @@ export function PondBackdrop(): ReactNode {
 
 const styles = StyleSheet.create({
   backdrop: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  mirror: { ...StyleSheet.absoluteFill, transform: [{ scaleX: -1 }] },
 });

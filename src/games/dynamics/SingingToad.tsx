@@ -6,7 +6,7 @@ import type { SpriteAsset } from '../../assets/spriteAsset';
 import { Sprite } from '../../components/Sprite';
 import { WordLabel } from '../../components/WordLabel';
 import type { RevealedOptionProps } from '../../exercises/exerciseDefinition';
-import { fitRectInside } from '../../layout/fitRect';
+import { ANCHORS, fitRectInside } from '../../layout/fitRect';
 import type { Dynamic } from '../../music/dynamics';
 import { getSoundDynamic } from './dynamicsContrasts';
 
@@ -25,7 +25,7 @@ export function SingingToad({ sound, size }: RevealedOptionProps): ReactNode {
 
   return (
     <View style={styles.option}>
-      <Sprite asset={pose} bounds={fitRectInside(square, pose.aspectRatio, { x: 0.5, y: 1 })} />
+      <Sprite asset={pose} bounds={fitRectInside(square, pose.aspectRatio, ANCHORS.bottom)} />
       <WordLabel text={t(`music.dynamics.${dynamic}`)} />
     </View>
   );

@@ -10,6 +10,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import { createEssentialTiming } from '../../animation/essentialTiming';
 import { useBlink } from '../../animation/idleAnimations';
 import { dynamicsSprites } from '../../assets/images/dynamics';
 import { Breathing } from '../../components/Breathing';
@@ -19,11 +20,10 @@ import { getRectStyle, type Rect } from '../../layout/geometry';
 import type { Dynamic } from '../../music/dynamics';
 import { INFLATION_DURATION_MS } from './bubblePath';
 import type { Bubble } from './bubbleRules';
-import { createLessonTiming } from './createLessonTiming';
 
 const CHEEK_SWELLINGS: Record<Dynamic, number> = { p: 0.55, mf: 0.85, f: 1.2 };
-const INHALE_TIMING = createLessonTiming(160, Easing.out(Easing.quad));
-const EXHALE_TIMING = createLessonTiming(INFLATION_DURATION_MS, Easing.in(Easing.cubic));
+const INHALE_TIMING = createEssentialTiming(160, Easing.out(Easing.quad));
+const EXHALE_TIMING = createEssentialTiming(INFLATION_DURATION_MS, Easing.in(Easing.cubic));
 
 /**
  * The toad on its stone. It blows each `newestBubble` with cheeks that swell to match its size,

@@ -1,3 +1,4 @@
+import { computeSpreadFraction } from '../../layout/computeSpreadFraction';
 import { clamp, createCentredRect, type Point } from '../../layout/geometry';
 import { findNearestTarget } from '../../layout/touchTargets';
 import type { Dynamic } from '../../music/dynamics';
@@ -14,9 +15,6 @@ export interface BubblePath {
 /** A new bubble stays on the toad's lips for this long. */
 export const INFLATION_DURATION_MS = 600;
 
-/** Multiples of the golden ratio keep the routes of consecutive bubbles far apart. */
-const ROUTE_FRACTION_STEP = 0.618;
-
 function interpolatePoint(start: Point, end: Point, fraction: number): Point {
   'worklet';
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
@@ -30,7 +28,7 @@ export function getInflationCentre(layout: DynamicsLayout, size: Dynamic): Point
 export function computeBubblePath(layout: DynamicsLayout, { id, size }: Bubble): BubblePath {
   const radius = layout.bubbleDiameters[size] / 2;
   const [first, last] = layout.outerRoutes;
-  const fraction = (id * ROUTE_FRACTION_STEP) % 1;
+  const fraction = computeSpreadFraction(id);
   return {
     points: [
       getInflationCentre(layout, size),

@@ -1,5 +1,6 @@
 import { DYNAMICS, type Dynamic } from '../../music/dynamics';
 import { NOTES, type Note } from '../../music/notes';
+import { pickRandomItem, type Random } from '../../random';
 
 export interface Bubble {
   id: number;
@@ -17,11 +18,11 @@ export const BUBBLE_LIFETIME_MS = 9500;
 /** How long the burst and the word of a popped bubble stay on screen. */
 export const POP_DURATION_MS = 1600;
 
-export function createBubble(id: number, nowMs: number, random: () => number): Bubble {
+export function createBubble(id: number, nowMs: number, random: Random): Bubble {
   return {
     id,
-    note: NOTES[Math.floor(random() * NOTES.length)],
-    size: DYNAMICS[Math.floor(random() * DYNAMICS.length)],
+    note: pickRandomItem(NOTES, random),
+    size: pickRandomItem(DYNAMICS, random),
     spawnTimeMs: nowMs,
     popTimeMs: null,
   };

@@ -1,6 +1,7 @@
 import type { ExerciseContrasts, ExerciseSound } from '../../exercises/exerciseDefinition';
 import { DYNAMIC_VOLUMES, DYNAMICS, type Dynamic } from '../../music/dynamics';
 import { NOTES } from '../../music/notes';
+import { pickRandomItem } from '../../random';
 
 export const BUBBLE_SOUND_KEYS = NOTES.map((note) => `bubble_${note}` as const);
 
@@ -10,7 +11,7 @@ const LOUDER_DYNAMICS: Dynamic[] = ['f', 'mf'];
 export const dynamicsContrasts: ExerciseContrasts = {
   levelCount: LOUDER_DYNAMICS.length,
   createPair(level, random) {
-    const keys = [BUBBLE_SOUND_KEYS[Math.floor(random() * BUBBLE_SOUND_KEYS.length)]];
+    const keys = [pickRandomItem(BUBBLE_SOUND_KEYS, random)];
     return {
       more: { keys, volume: DYNAMIC_VOLUMES[LOUDER_DYNAMICS[level]] },
       less: { keys, volume: DYNAMIC_VOLUMES.p },

@@ -1,5 +1,6 @@
-import { fitRectInside } from '../../layout/fitRect';
-import { createCentredRect, type Point, type Rect } from '../../layout/geometry';
+import { ANCHORS, fitRectInside } from '../../layout/fitRect';
+import { createCentredRect, getLocalRect, type Point, type Rect } from '../../layout/geometry';
+import { mapPoint } from '../../layout/mapRect';
 import type { SceneFrame } from '../../layout/sceneFrame';
 import { MIN_TARGET_SIZE } from '../../layout/touchTargets';
 import type { Dynamic } from '../../music/dynamics';
@@ -47,15 +48,11 @@ const LANDSCAPE_ROUTES: [Route, Route] = [
   { firstControl: { x: 1.46, y: 0.84 }, secondControl: { x: 0.56, y: 0.22 }, exitX: 0.68 },
 ];
 
-function getPointInRect(rect: Rect, fractions: Point): Point {
-  return { x: rect.x + fractions.x * rect.width, y: rect.y + fractions.y * rect.height };
-}
-
 function scaleRoute({ firstControl, secondControl, exitX }: Route, frame: SceneFrame): Route {
-  const window = { x: 0, y: 0, width: frame.width, height: frame.height };
+  const windowBounds = getLocalRect(frame);
   return {
-    firstControl: getPointInRect(window, firstControl),
-    secondControl: getPointInRect(window, secondControl),
+    firstControl: mapPoint(firstControl, windowBounds),
+    secondControl: mapPoint(secondControl, windowBounds),
     exitX: exitX * frame.width,
   };
 }
@@ -70,9 +67,9 @@ function computeCharacterArea({ playArea, captionArea, isPortrait }: SceneFrame)
 function computeToadBounds(characterArea: Rect, isPortrait: boolean): Rect {
   const width = characterArea.width * (isPortrait ? 0.68 : 0.38);
   const height = characterArea.height * (isPortrait ? 0.54 : 0.92);
-  const { x, y: bottom } = getPointInRect(characterArea, { x: 0.01, y: 0.97 });
+  const { x, y: bottom } = mapPoint({ x: 0.01, y: 0.97 }, characterArea);
   const area = { x, y: bottom - height, width, height };
-  return fitRectInside(area, TOAD_ASPECT_RATIO, { x: 0, y: 1 });
+  return fitRectInside(area, TOAD_ASPECT_RATIO, ANCHORS.bottomLeft);
 }
 
 function computeRipplesBounds(toad: Rect): Rect {
@@ -84,13 +81,13 @@ function computeRipplesBounds(toad: Rect): Rect {
 
 function computeCompanionBounds(characterArea: Rect, toad: Rect): Rect {
   const size = toad.width * 0.38;
-  const corner = getPointInRect(characterArea, { x: 0.99, y: 1 });
+  const corner = mapPoint({ x: 0.99, y: 1 }, characterArea);
   return { x: corner.x - size * 1.04, y: corner.y - size * 1.22, width: size, height: size };
 }
 
 export function computeLilyPadBounds(companion: Rect): Rect {
   const width = companion.width * 1.1;
-  const centre = getPointInRect(companion, { x: 0.5, y: 1.02 });
+  const centre = mapPoint({ x: 0.5, y: 1.02 }, companion);
   return createCentredRect(centre, width, width / LILY_PAD_ASPECT_RATIO);
 }
 
@@ -115,7 +112,7 @@ export function computeDynamicsLayout(frame: SceneFrame): DynamicsLayout {
 
   return {
     toad,
-    mouth: getPointInRect(toad, MOUTH),
+    mouth: mapPoint(MOUTH, toad),
     ripples: computeRipplesBounds(toad),
     lilyPad,
     companion,

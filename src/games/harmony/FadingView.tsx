@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
+import { useFadeStyle } from '../../animation/fadeAnimations';
 import { FADE_TIMING } from '../../animation/fadeTiming';
 import { getRectStyle, type Rect } from '../../layout/geometry';
 
@@ -14,9 +15,7 @@ interface FadingViewProps {
 
 /** Centres its children, and keeps them mounted while hidden so that they appear at once. */
 export function FadingView({ bounds, isVisible, children }: FadingViewProps): ReactNode {
-  const opacityStyle = useAnimatedStyle(() => ({
-    opacity: isVisible ? withTiming(1, FADE_IN_TIMING) : withTiming(0, FADE_TIMING),
-  }));
+  const opacityStyle = useFadeStyle(isVisible, FADE_IN_TIMING);
   return (
     <Animated.View aria-hidden style={[styles.view, getRectStyle(bounds), opacityStyle]}>
       {children}

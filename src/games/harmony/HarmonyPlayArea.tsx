@@ -8,7 +8,7 @@ import { TouchSurface } from '../../components/TouchSurface';
 import { TouchTarget } from '../../components/TouchTarget';
 import { useSceneFrame } from '../../components/useSceneFrame';
 import { useHintGesture } from '../../guidance/GuidanceContext';
-import { getCentre, getRectStyle } from '../../layout/geometry';
+import { getCentre } from '../../layout/geometry';
 import { CHORD_VOICINGS } from '../../music/chords';
 import { GroupCue } from './GroupCue';
 import { computeHarmonyLayout } from './harmonyLayout';
@@ -44,11 +44,9 @@ export function HarmonyPlayArea(): ReactNode {
         asset={frame.isPortrait ? harmonySprites.climbingBranch : harmonySprites.levelBranch}
         bounds={branch}
       />
-      <View style={[styles.mirror, getRectStyle(companion)]}>
-        <CompanionBird bounds={{ ...companion, x: 0, y: 0 }} />
-      </View>
+      <CompanionBird bounds={companion} isFacingLeft />
       <GroupCue bounds={cue} group={recentGroup} />
-      {/* A lower owl is in front, so that no tail covers a face. Side by side, a singer comes forward. */}
+      {/* A lower owl is in front, so that no tail covers a face. Side by side, a singing owl is in front. */}
       <View collapsable={false} style={styles.owls}>
         {[...owls].reverse().map((owl) => (
           <Owl
@@ -88,6 +86,5 @@ export function HarmonyPlayArea(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  mirror: { transform: [{ scaleX: -1 }], pointerEvents: 'none' },
   owls: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });

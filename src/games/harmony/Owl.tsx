@@ -1,30 +1,31 @@
 import { memo, useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
   interpolate,
-  ReduceMotion,
   useAnimatedStyle,
   useDerivedValue,
   useSharedValue,
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { useBlink, useOscillation } from '../../animation/idleAnimations';
+import { createEssentialTiming, EASE_IN_OUT } from '../../animation/essentialTiming';
+import { BREATH_AMPLITUDE, useBlink, useOscillation } from '../../animation/idleAnimations';
 import type { VoiceId } from '../../audio/audioEngine';
+import { MirroredView } from '../../components/MirroredView';
 import { PoseLayer } from '../../components/PoseLayer';
 import { Sprite } from '../../components/Sprite';
 import { getRectStyle, type Rect } from '../../layout/geometry';
+import { getTransformOrigin } from '../../layout/getTransformOrigin';
 import { NOTES, type Note } from '../../music/notes';
 import { OWL_DRAWING } from './harmonyLayout';
 import { getOwlSprites } from './owlSprites';
 
 // The pose shows who sings, so reduced motion keeps it and drops only the stretch.
-const OPEN_TIMING = { duration: 90, reduceMotion: ReduceMotion.Never };
-const CLOSE_TIMING = { duration: 160, reduceMotion: ReduceMotion.Never };
+const OPEN_TIMING = createEssentialTiming(90, EASE_IN_OUT);
+const CLOSE_TIMING = createEssentialTiming(160, EASE_IN_OUT);
 const STRETCH_TIMING = { duration: 110 };
 const RELAX_TIMING = { duration: 520 };
 
-const BREATH_AMPLITUDE = 0.02;
 const STRETCH_AMPLITUDE = 0.1;
 /** The wing's angle when folded and when open. Any higher, it would cover a neighbour's face. */
 const WING_ANGLES_DEGREES = [-85, -28];
@@ -81,7 +82,7 @@ export const Owl = memo(function Owl({ note, bounds, voiceId, isInFront }: OwlPr
   return (
     <Animated.View style={[styles.owl, getRectStyle(bounds), isInFront && styles.front, bodyStyle]}>
       {openWing}
-      <View style={styles.mirror}>{openWing}</View>
+      <MirroredView>{openWing}</MirroredView>
       <Sprite asset={sprites.body} />
       <PoseLayer asset={sprites.foldedWings} opacity={restingOpacity} />
       <Sprite asset={sprites.head} />
@@ -91,13 +92,11 @@ export const Owl = memo(function Owl({ note, bounds, voiceId, isInFront }: OwlPr
   );
 });
 
-// React Native parses only whole percentages in a `transformOrigin` string.
-const FEET_ORIGIN = `50% ${Math.round((-100 * OWL_DRAWING.y) / OWL_DRAWING.height)}%`;
+const FEET_ORIGIN = getTransformOrigin({ x: 0, y: 0 }, OWL_DRAWING);
 const SHOULDER_ORIGIN = '37% 63%';
 
 const styles = StyleSheet.create({
   owl: { transformOrigin: FEET_ORIGIN, pointerEvents: 'none' },
   front: { zIndex: 1 },
   wing: { ...StyleSheet.absoluteFill, transformOrigin: SHOULDER_ORIGIN },
-  mirror: { ...StyleSheet.absoluteFill, transform: [{ scaleX: -1 }] },
 });

@@ -1,6 +1,7 @@
 import type { ExerciseContrasts, ExerciseSound } from '../../exercises/exerciseDefinition';
 import { CHORD_VOICINGS, CHORDS } from '../../music/chords';
 import type { Note } from '../../music/notes';
+import { pickRandomItem } from '../../random';
 import { getHootKey } from './harmonyRules';
 
 /** The size of the group that sings against one owl, from the easiest level to the hardest. */
@@ -17,9 +18,9 @@ function createGroupSound(notes: readonly Note[]): ExerciseSound {
 export const HARMONY_CONTRASTS: ExerciseContrasts = {
   levelCount: GROUP_SIZES.length,
   createPair(level, random) {
-    const voicing = CHORD_VOICINGS[CHORDS[Math.floor(random() * CHORDS.length)]];
+    const voicing = CHORD_VOICINGS[pickRandomItem(CHORDS, random)];
     const group = voicing.slice(-GROUP_SIZES[level]);
-    // The ear follows the top note of a chord, so the single owl sings it and pitch is no clue.
+    // The top note sets a chord's perceived pitch, so the single owl sings it: pitch then does not differ.
     const soloSound = { keys: group.slice(-1).map(getHootKey), volume: 1 };
     return { more: createGroupSound(group), less: soloSound };
   },

@@ -1,6 +1,6 @@
 import { fitRectInside } from '../../layout/fitRect';
-import { createCentredRect, getCentre, type Point, type Rect } from '../../layout/geometry';
-import { mapRect } from '../../layout/mapRect';
+import { createCentredRect, type Point, type Rect } from '../../layout/geometry';
+import { mapPoint, mapRect } from '../../layout/mapRect';
 import type { SceneFrame } from '../../layout/sceneFrame';
 import { NOTES, type Note } from '../../music/notes';
 import {
@@ -68,7 +68,7 @@ function computeOwlLayout(note: Note, composition: Composition, unitSquare: Rect
     note,
     bounds: mapRect(createCentredRect(target, width, height), unitSquare),
     art: mapRect(art, unitSquare),
-    label: getCentre(mapRect(createCentredRect(label, 0), unitSquare)),
+    label: mapPoint(label, unitSquare),
   };
 }
 

@@ -1,5 +1,5 @@
 import { harmonySprites } from '../../assets/images/harmony';
-import { fitRectOver } from '../../layout/fitRect';
+import { ANCHORS, fitRectOver } from '../../layout/fitRect';
 import { createCentredRect, type Rect } from '../../layout/geometry';
 import type { SceneFrame } from '../../layout/sceneFrame';
 import { NOTES } from '../../music/notes';
@@ -73,8 +73,8 @@ export function computeSceneryLayout(frame: SceneFrame): SceneryLayout {
     }),
     moon: computeMoonBounds(frame, layout),
     // One drawing: where it is too tall, the horizon stays up and the grass stays at the bottom edge.
-    meadow: fitRectOver(meadowArea, meadow.aspectRatio, { x: 0.5, y: 0 }),
-    grass: fitRectOver(meadowArea, meadow.aspectRatio, { x: 0.5, y: 1 }),
+    meadow: fitRectOver(meadowArea, meadow.aspectRatio, ANCHORS.top),
+    grass: fitRectOver(meadowArea, meadow.aspectRatio, ANCHORS.bottom),
     trunk: { x: trunkX, y: 0, width: trunkWidth, height },
     canopy: { x: 0, y: 0, width: canopyWidth, height: canopyWidth / canopy.aspectRatio },
   };

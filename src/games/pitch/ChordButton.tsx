@@ -6,7 +6,7 @@ import { pitchSprites } from '../../assets/images/pitch';
 import { PaintedLabel } from '../../components/PaintedLabel';
 import { Sprite } from '../../components/Sprite';
 import { TouchTarget } from '../../components/TouchTarget';
-import { getRectStyle, type Rect } from '../../layout/geometry';
+import { getLocalRect, getRectStyle, type Rect } from '../../layout/geometry';
 import { mapRect } from '../../layout/mapRect';
 import type { Chord } from '../../music/chords';
 import { TEXT_STYLES } from '../../ui/tokens';
@@ -33,7 +33,7 @@ interface ChordButtonProps {
 export function ChordButton({ chord, bounds, isSelected, onSelect }: ChordButtonProps): ReactNode {
   const { t } = useTranslation();
   const name = t(`music.chords.${chord}`);
-  const drawingBounds = { ...bounds, x: 0, y: 0 };
+  const drawingBounds = getLocalRect(bounds);
   const emblemStyle = useAnimatedStyle(() => ({
     transform: [{ scale: withTiming(isSelected ? SELECTED_EMBLEM_SCALE : 1, GROWTH_TIMING) }],
   }));

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { pitchSprites } from '../../assets/images/pitch';
+import { MirroredSprite } from '../../components/MirroredSprite';
 import { Sprite } from '../../components/Sprite';
 import { useSceneFrame } from '../../components/useSceneFrame';
-import { fitRectInside, fitRectOver } from '../../layout/fitRect';
-import { getRectStyle, type Rect } from '../../layout/geometry';
+import { ANCHORS, fitRectInside, fitRectOver } from '../../layout/fitRect';
+import { getLocalRect, type Rect } from '../../layout/geometry';
 import type { SceneFrame } from '../../layout/sceneFrame';
 import { computePitchLayout } from './pitchLayout';
 
 /** Keeps the horizon in view when a landscape window crops the square background. */
 const BACKGROUND_ANCHOR = { x: 0.42, y: 0.72 };
-const TOP_LEFT = { x: 0, y: 0 };
 const MIN_BIRCH_HEIGHT = 760;
 const FOLIAGE_WIDTH = 380;
 
@@ -58,7 +57,7 @@ export function PitchBackdrop(): ReactNode {
   const frame = useSceneFrame();
   const { web, threadAnchorY } = computePitchLayout(frame);
   const { background, birch, bough, sunlight } = pitchSprites;
-  const windowBounds = { x: 0, y: 0, width: frame.width, height: frame.height };
+  const windowBounds = getLocalRect(frame);
   const leftX = frame.safeArea.x / 2;
 
   return (
@@ -69,11 +68,9 @@ export function PitchBackdrop(): ReactNode {
       />
       <Sprite
         asset={sunlight}
-        bounds={fitRectInside(windowBounds, sunlight.aspectRatio, TOP_LEFT)}
+        bounds={fitRectInside(windowBounds, sunlight.aspectRatio, ANCHORS.topLeft)}
       />
-      <View style={[styles.mirrored, getRectStyle(getBoughBounds(web.x, web.y, web.width))]}>
-        <Sprite asset={bough} />
-      </View>
+      <MirroredSprite asset={bough} bounds={getBoughBounds(web.x, web.y, web.width)} />
       {!frame.isPortrait && (
         <>
           <Sprite asset={bough} bounds={getBoughBounds(leftX, threadAnchorY, web.x - leftX)} />
@@ -87,5 +84,3 @@ export function PitchBackdrop(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { pitchSprites } from '../../assets/images/pitch';
 import { CompanionBird } from '../../components/Bird/CompanionBird';
+import { MirroredView } from '../../components/MirroredView';
 import { Sprite } from '../../components/Sprite';
-import { getRectStyle, type Rect } from '../../layout/geometry';
+import { getLocalRect, type Rect } from '../../layout/geometry';
 
 /** Volette on a twig of the right-hand birch. The drawing is mirrored so that she faces the web. */
 export function PitchCompanion({ bounds }: { bounds: Rect }): ReactNode {
@@ -16,13 +16,9 @@ export function PitchCompanion({ bounds }: { bounds: Rect }): ReactNode {
     height: twigWidth / pitchSprites.twig.aspectRatio,
   };
   return (
-    <View style={[styles.mirrored, getRectStyle(bounds)]}>
+    <MirroredView bounds={bounds}>
       <Sprite asset={pitchSprites.twig} bounds={twigBounds} />
-      <CompanionBird bounds={{ ...bounds, x: 0, y: 0 }} />
-    </View>
+      <CompanionBird bounds={getLocalRect(bounds)} />
+    </MirroredView>
   );
 }
-
-const styles = StyleSheet.create({
-  mirrored: { transform: [{ scaleX: -1 }], pointerEvents: 'none' },
-});

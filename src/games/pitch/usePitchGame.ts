@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
+import { useReplayableProgress } from '../../animation/progressAnimations';
 import { useSoundPlayer } from '../../audio/SoundProvider';
 import { useGuidance } from '../../guidance/GuidanceContext';
 import type { Chord } from '../../music/chords';
 import { DEFAULT_CHORD, PitchController, type PitchConcept } from './PitchController';
-import { useReplayableProgress } from './useReplayableProgress';
 
 const RIPPLE_DURATION_MS = 1800;
 /** Long enough to be still on screen when the narrator says its word. */

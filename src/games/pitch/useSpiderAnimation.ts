@@ -1,24 +1,14 @@
 import { useEffect, useState } from 'react';
-import {
-  Easing,
-  ReduceMotion,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-  type WithTimingConfig,
-} from 'react-native-reanimated';
-import { useReplayableProgress } from './useReplayableProgress';
+import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { createEssentialTiming, EASE_IN_OUT } from '../../animation/essentialTiming';
+import { useReplayableProgress } from '../../animation/progressAnimations';
 import { STEP_INTERVAL_MS, type SpiderModel } from './SpiderModel';
 
 const NOTE_DISPLAY_DURATION_MS = 1400;
 
 // A spider's height is the lesson, so it still moves with reduced motion.
-const STEP_TIMING: WithTimingConfig = {
-  duration: STEP_INTERVAL_MS,
-  easing: Easing.linear,
-  reduceMotion: ReduceMotion.Never,
-};
-const CHORD_TIMING: WithTimingConfig = { duration: 420, reduceMotion: ReduceMotion.Never };
+const STEP_TIMING = createEssentialTiming(STEP_INTERVAL_MS);
+const CHORD_TIMING = createEssentialTiming(420, EASE_IN_OUT);
 
 interface SpiderAnimation {
   /** The step that sounded last. */

@@ -2,12 +2,11 @@ import { useEffect, type ReactNode } from 'react';
 import {
   cancelAnimation,
   Easing,
-  useDerivedValue,
   useSharedValue,
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { FADE_TIMING } from '../../animation/fadeTiming';
+import { useFadeAmount } from '../../animation/fadeAnimations';
 import { tempoSprites } from '../../assets/images/tempo';
 import { Sprite } from '../../components/Sprite';
 import type { RevealedOptionProps } from '../../exercises/exerciseDefinition';
@@ -19,7 +18,7 @@ const STAGE = { x: 0.31, y: 0.47, size: 0.38 };
 /** The open music box, with the snail or the swallow, which moves at the rate of its excerpt. */
 export function RevealedTempo({ sound, pole, size, isSounding }: RevealedOptionProps): ReactNode {
   const phase = useSharedValue(0);
-  const emphasis = useDerivedValue<number>(() => withTiming(isSounding ? 1 : 0, FADE_TIMING));
+  const emphasis = useFadeAmount(isSounding);
   const periodMs = 1000 / (sound.rate ?? 1);
   const stageSize = size * STAGE.size;
 

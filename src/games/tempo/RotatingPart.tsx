@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import type { Point, Size } from '../../layout/geometry';
+import { getTransformOrigin } from '../../layout/getTransformOrigin';
 
 interface RotatingPartProps {
   /** The size of the drawing that fills the parent, in the units of `pivot`. */
@@ -14,12 +15,7 @@ interface RotatingPartProps {
 
 /** Fills its parent, and rotates its children around a point of their drawing. */
 export function RotatingPart({ drawing, pivot, angle, children }: RotatingPartProps): ReactNode {
-  // An array, because React Native's parser of the string form does not accept decimals.
-  const transformOrigin = [
-    `${(100 * pivot.x) / drawing.width}%`,
-    `${(100 * pivot.y) / drawing.height}%`,
-    0,
-  ];
+  const transformOrigin = getTransformOrigin(pivot, drawing);
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.get()}rad` }] }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, { transformOrigin }, rotationStyle]}>

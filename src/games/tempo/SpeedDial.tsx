@@ -4,9 +4,9 @@ import { useDerivedValue, withTiming } from 'react-native-reanimated';
 import { FADE_TIMING } from '../../animation/fadeTiming';
 import { tempoSprites } from '../../assets/images/tempo';
 import { Sprite } from '../../components/Sprite';
-import { getRectStyle, type Rect } from '../../layout/geometry';
+import { getLocalRect, getRectStyle, RADIANS_PER_DEGREE, type Rect } from '../../layout/geometry';
 import { mapRect } from '../../layout/mapRect';
-import { RADIANS_PER_DEGREE, ROPE, SPEED_DIAL } from './artGeometry';
+import { ROPE, SPEED_DIAL } from './artGeometry';
 import { RotatingPart } from './RotatingPart';
 import { TempoCue } from './TempoCue';
 import type { OrganMotion } from './useOrganMotion';
@@ -29,7 +29,7 @@ export function SpeedDial({
   bounds,
   motion: { rate, tempo, songTime },
 }: SpeedDialProps): ReactNode {
-  const scaleRect = (rect: Rect): Rect => mapRect(rect, { ...bounds, x: 0, y: 0 }, SPEED_DIAL);
+  const scaleRect = (rect: Rect): Rect => mapRect(rect, getLocalRect(bounds), SPEED_DIAL);
   const slowEmphasis = useDerivedValue<number>(() =>
     withTiming(tempo.get() === 'slow' ? 1 : 0, FADE_TIMING),
   );

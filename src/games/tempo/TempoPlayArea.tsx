@@ -53,9 +53,7 @@ export function TempoPlayArea(): ReactNode {
           <Bear motion={motion} />
         </View>
         <SpeedDial bounds={layout.speedDial} motion={motion} />
-        <View style={[getRectStyle(layout.companion), styles.facingLeft]}>
-          <CompanionBird bounds={{ ...layout.companion, x: 0, y: 0 }} />
-        </View>
+        <CompanionBird bounds={layout.companion} isFacingLeft />
         <CornerSprite asset={tempoSprites.lowFlowers} edge="bottom" side="left" widthRatio={0.56} />
         <CornerSprite
           asset={tempoSprites.tallFlowers}
@@ -84,5 +82,4 @@ export function TempoPlayArea(): ReactNode {
 
 const styles = StyleSheet.create({
   scene: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  facingLeft: { transform: [{ scaleX: -1 }] },
 });

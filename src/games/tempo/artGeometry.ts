@@ -1,7 +1,7 @@
+import { RADIANS_PER_DEGREE } from '../../layout/geometry';
+
 // Coordinates are user units of the drawings in scripts/art/drawings/tempo. Angles are radians,
 // clockwise from the positive x axis.
-
-export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export const CLEARING = { width: 1600, height: 1400, groundY: 1200 };
 

@@ -1,5 +1,5 @@
-import { getDistance } from '../../layout/geometry';
-import { DRAWN_ANGLES, ORGAN_GRINDER, RADIANS_PER_DEGREE } from './artGeometry';
+import { getDistance, RADIANS_PER_DEGREE } from '../../layout/geometry';
+import { DRAWN_ANGLES, ORGAN_GRINDER } from './artGeometry';
 import { computeBearPose, rotatePoint } from './bearPose';
 import { getPointOnCircle } from './crankAngles';
 

@@ -1,5 +1,5 @@
-import { clamp, type Point } from '../../layout/geometry';
-import { ORGAN_GRINDER, RADIANS_PER_DEGREE } from './artGeometry';
+import { clamp, RADIANS_PER_DEGREE, type Point } from '../../layout/geometry';
+import { ORGAN_GRINDER } from './artGeometry';
 import { getAngleAround, getPointOnCircle } from './crankAngles';
 
 const MEAN_LEAN = 1.5 * RADIANS_PER_DEGREE;

@@ -1,4 +1,5 @@
 import type { ExerciseContrasts, ExerciseSound } from '../../exercises/exerciseDefinition';
+import { pickRandomItem } from '../../random';
 
 /** The fast rate divided by the slow one, from the easiest level to the hardest. */
 const RATE_RATIOS = [2, 1.6, 1.3];
@@ -12,7 +13,7 @@ function createExcerpt(rate: number): ExerciseSound {
 export const tempoContrasts: ExerciseContrasts = {
   levelCount: RATE_RATIOS.length,
   createPair(level, random) {
-    const meanRate = MEAN_RATES[Math.floor(random() * MEAN_RATES.length)];
+    const meanRate = pickRandomItem(MEAN_RATES, random);
     const factor = Math.sqrt(RATE_RATIOS[level]);
     return { more: createExcerpt(meanRate * factor), less: createExcerpt(meanRate / factor) };
   },

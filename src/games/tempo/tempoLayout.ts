@@ -1,4 +1,5 @@
-import { createCentredRect, getCentre, type Point, type Rect } from '../../layout/geometry';
+import { createCentredRect, createStandingRect, getCentre, type Rect } from '../../layout/geometry';
+import { mapPoint } from '../../layout/mapRect';
 import type { SceneFrame } from '../../layout/sceneFrame';
 import { CLEARING, ORGAN_GRINDER, SPEED_DIAL } from './artGeometry';
 import type { Crank } from './crankAngles';
@@ -22,16 +23,6 @@ export interface TempoLayout extends Composition {
   crankTarget: Rect;
 }
 
-function toWindowPoint(point: Point, organGrinder: Rect): Point {
-  const scale = organGrinder.width / ORGAN_GRINDER.width;
-  return { x: organGrinder.x + point.x * scale, y: organGrinder.y + point.y * scale };
-}
-
-function createStandingRect(feet: Point, width: number, aspectRatio = 1): Rect {
-  const height = width / aspectRatio;
-  return { x: feet.x - width / 2, y: feet.y - height, width, height };
-}
-
 /** The dial hangs above the bear, and the bird perches on the organ. */
 function composePortrait({ playArea }: SceneFrame): Composition {
   const centreX = getCentre(playArea).x;
@@ -46,7 +37,7 @@ function composePortrait({ playArea }: SceneFrame): Composition {
     organGrinder,
     speedDial: createCentredRect(dialCentre, dialWidth, dialHeight),
     companion: createStandingRect(
-      toWindowPoint(ORGAN_GRINDER.birdPerch, organGrinder),
+      mapPoint(ORGAN_GRINDER.birdPerch, organGrinder, ORGAN_GRINDER),
       width * 0.2,
     ),
   };
@@ -100,7 +91,7 @@ export function computeTempoLayout(frame: SceneFrame): TempoLayout {
   const composition = frame.isPortrait ? composePortrait(frame) : composeLandscape(frame);
   const { organGrinder } = composition;
   const scale = organGrinder.width / ORGAN_GRINDER.width;
-  const axis = toWindowPoint(ORGAN_GRINDER.crankAxis, organGrinder);
+  const axis = mapPoint(ORGAN_GRINDER.crankAxis, organGrinder, ORGAN_GRINDER);
   const targetSize = 2 * ORGAN_GRINDER.flywheelRadius * scale * CRANK_TARGET_RATIO;
   return {
     ...composition,

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { FADE_TIMING } from '../../animation/fadeTiming';
+import Animated from 'react-native-reanimated';
+import { useFadeStyle } from '../../animation/fadeAnimations';
 import { useSceneFrame } from '../../components/useSceneFrame';
 import { getRectStyle, type Rect } from '../../layout/geometry';
+import { getScaledTextSize } from '../../ui/getScaledTextSize';
 import { Text } from '../../ui/Text';
-import { COLOURS, RADII, SPACING, TEXT_STYLES, type TextVariant } from '../../ui/tokens';
+import { COLOURS, RADII, SPACING, type TextVariant } from '../../ui/tokens';
 
 /** Larger text would leave the window. */
 const MAX_FONT_SIZE_MULTIPLIER = 1.3;
@@ -21,19 +22,13 @@ export function BedtimeMessage({
 }): ReactNode {
   const { t } = useTranslation();
   const { controlScale } = useSceneFrame();
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isVisible ? 1 : 0, FADE_TIMING),
-  }));
-  const getTextProps = (variant: TextVariant): Parameters<typeof Text>[0] => {
-    const { fontSize, lineHeight } = TEXT_STYLES[variant];
-    const size = { fontSize: fontSize * controlScale, lineHeight: lineHeight * controlScale };
-    return {
-      variant,
-      colour: COLOURS.paper,
-      maxFontSizeMultiplier: MAX_FONT_SIZE_MULTIPLIER,
-      style: [styles.text, size],
-    };
-  };
+  const fadeStyle = useFadeStyle(isVisible);
+  const getTextProps = (variant: TextVariant): Parameters<typeof Text>[0] => ({
+    variant,
+    colour: COLOURS.paper,
+    maxFontSizeMultiplier: MAX_FONT_SIZE_MULTIPLIER,
+    style: [styles.text, getScaledTextSize(variant, controlScale)],
+  });
 
   return (
     <Animated.View testID="bedtime-message" style={[styles.area, getRectStyle(bounds), fadeStyle]}>

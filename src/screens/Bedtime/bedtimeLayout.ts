@@ -1,6 +1,5 @@
-import { fitRectInside } from '../../layout/fitRect';
 import type { Rect } from '../../layout/geometry';
-import { mapRect } from '../../layout/mapRect';
+import { mapRect, mapRectInside } from '../../layout/mapRect';
 import type { SceneFrame } from '../../layout/sceneFrame';
 
 export type BedtimeLayout = Record<'nest' | 'bird' | 'message', Rect>;
@@ -24,11 +23,10 @@ const BIRD_IN_NEST = { x: 584, y: 116, width: 300, height: 300 };
 export function computeBedtimeLayout({ playArea, isPortrait }: SceneFrame): BedtimeLayout {
   const composition = isPortrait ? PORTRAIT_COMPOSITION : LANDSCAPE_COMPOSITION;
   const { size } = composition;
-  const bounds = fitRectInside(playArea, size.width / size.height);
-  const nest = mapRect(composition.nest, bounds, size);
+  const nest = mapRectInside(composition.nest, playArea, size);
   return {
     nest,
     bird: mapRect(BIRD_IN_NEST, nest, NEST_SIZE),
-    message: mapRect(composition.message, bounds, size),
+    message: mapRectInside(composition.message, playArea, size),
   };
 }

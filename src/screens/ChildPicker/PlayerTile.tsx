@@ -8,8 +8,9 @@ import { getRectStyle } from '../../layout/geometry';
 import { mapRect } from '../../layout/mapRect';
 import { DEFAULT_BIRD_COLOUR, type ChildProfile } from '../../profiles/childProfile';
 import { getRaisedStyle } from '../../ui/getRaisedStyle';
+import { getScaledTextSize } from '../../ui/getScaledTextSize';
 import { Text } from '../../ui/Text';
-import { COLOURS, RADII, SPACING, TEXT_STYLES } from '../../ui/tokens';
+import { COLOURS, RADII, SPACING } from '../../ui/tokens';
 
 /** As fractions of the medallion. */
 const AVATAR_AREA = { x: 0.15, y: 0.13, width: 0.72, height: 0.72 };
@@ -36,8 +37,7 @@ export function PlayerTile({ name, profile, isMarked, width }: PlayerTileProps):
   const plateStyle = isMarked
     ? getRaisedStyle(COLOURS.accent, COLOURS.accentEdge)
     : getRaisedStyle(COLOURS.paper, COLOURS.edge);
-  const { fontSize, lineHeight } =
-    TEXT_STYLES[name.length > SHORT_NAME_LENGTH ? 'caption' : 'heading'];
+  const nameVariant = name.length > SHORT_NAME_LENGTH ? 'caption' : 'heading';
 
   return (
     <>
@@ -54,10 +54,7 @@ export function PlayerTile({ name, profile, isMarked, width }: PlayerTileProps):
           variant="label"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
-          style={[
-            styles.name,
-            { fontSize: fontSize * controlScale, lineHeight: lineHeight * controlScale },
-          ]}
+          style={[styles.name, getScaledTextSize(nameVariant, controlScale)]}
         >
           {name}
         </Text>

@@ -10,12 +10,11 @@ import { PoseLayer } from '../../components/PoseLayer';
 import { Sprite } from '../../components/Sprite';
 import { GAME_IDS } from '../../games/gameIds';
 import { GAMES } from '../../games/registry';
-import { fitRectInside } from '../../layout/fitRect';
+import { ANCHORS, fitRectInside } from '../../layout/fitRect';
 import { getRectStyle } from '../../layout/geometry';
 import { TEXT_STYLES } from '../../ui/tokens';
 import type { StopLayout } from './mapLayout';
 
-const BOTTOM_ANCHOR = { x: 0.5, y: 1 };
 const SIGN_TEXT_AREA = { x: 0, y: 0.04, width: 1, height: 0.56 };
 const SIGN_FONT_SIZE_RATIO = 0.27;
 
@@ -29,7 +28,7 @@ export const StopArt = memo(function StopArt({ stop }: { stop: StopLayout }): Re
 
   return (
     <>
-      <View style={getRectStyle(fitRectInside(animalArea, mapStop.aspectRatio, BOTTOM_ANCHOR))}>
+      <View style={getRectStyle(fitRectInside(animalArea, mapStop.aspectRatio, ANCHORS.bottom))}>
         <Breathing characterIndex={characterIndex}>
           <Sprite asset={mapStop} />
           <PoseLayer asset={mapStopBlink} opacity={blink} />

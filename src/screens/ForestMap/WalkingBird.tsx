@@ -5,7 +5,7 @@ import { sharedSprites } from '../../assets/images/shared';
 import { CompanionBird } from '../../components/Bird/CompanionBird';
 import { Sprite } from '../../components/Sprite';
 import { fitRectInside } from '../../layout/fitRect';
-import { getRectStyle } from '../../layout/geometry';
+import { getLocalRect, getRectStyle } from '../../layout/geometry';
 import { mapRect } from '../../layout/mapRect';
 import type { MapLayout } from './mapLayout';
 import type { BirdMotion } from './useBirdWalk';
@@ -22,7 +22,7 @@ export function WalkingBird({
 }): ReactNode {
   const { scale, bird } = layout;
   const { x, direction, walkPhase } = motion;
-  const bounds = { ...bird, x: 0, y: 0 };
+  const bounds = getLocalRect(bird);
   const shadowBounds = fitRectInside(
     mapRect(SHADOW_AREA, bounds),
     sharedSprites.shadow.aspectRatio,

@@ -1,6 +1,5 @@
-import { fitRectInside } from '../../layout/fitRect';
 import type { Rect } from '../../layout/geometry';
-import { mapRect } from '../../layout/mapRect';
+import { mapRect, mapRectInside } from '../../layout/mapRect';
 import type { SceneFrame } from '../../layout/sceneFrame';
 
 export type LaunchLayout = Record<'title' | 'subtitle' | 'stump' | 'bird' | 'playButton', Rect>;
@@ -28,13 +27,12 @@ const BIRD_ON_STUMP = { x: 108, y: 46, width: 286, height: 286 };
 export function computeLaunchLayout({ playArea, isPortrait }: SceneFrame): LaunchLayout {
   const composition = isPortrait ? PORTRAIT_COMPOSITION : LANDSCAPE_COMPOSITION;
   const { size } = composition;
-  const bounds = fitRectInside(playArea, size.width / size.height);
-  const stump = mapRect(composition.stump, bounds, size);
+  const stump = mapRectInside(composition.stump, playArea, size);
   return {
     stump,
     bird: mapRect(BIRD_ON_STUMP, stump, STUMP_SIZE),
-    title: mapRect(composition.title, bounds, size),
-    subtitle: mapRect(composition.subtitle, bounds, size),
-    playButton: mapRect(composition.playButton, bounds, size),
+    title: mapRectInside(composition.title, playArea, size),
+    subtitle: mapRectInside(composition.subtitle, playArea, size),
+    playButton: mapRectInside(composition.playButton, playArea, size),
   };
 }

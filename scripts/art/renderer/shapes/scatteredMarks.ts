@@ -1,11 +1,11 @@
-import { type AttributeName, type Attributes, readNumber, readNumbers } from '../attributes';
+import { RADIANS_PER_DEGREE } from '../../../../src/layout/geometry';
+import { readNumber, readNumbers, type AttributeName, type Attributes } from '../attributes';
 import { smoothstep } from '../interpolation';
 import { pickNoiseOffset, sampleFlow } from '../noise';
 import type { Random } from '../random';
-import { type ShapeGenerator, createDab, readMarkSize } from './marks';
-import { type Polyline, type Vertex, containsVertex, getBounds } from './polyline';
+import { createDab, readMarkSize, type ShapeGenerator } from './marks';
+import { containsVertex, getBounds, type Polyline, type Vertex } from './polyline';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const DEFAULT_JITTER_DEGREES = 14;
 const MAX_ATTEMPTS_PER_MARK = 60;
 /** A longer outline is decimated, to speed up the containment test. */

@@ -1,7 +1,9 @@
 import { Easing, ReduceMotion, type WithTimingConfig } from 'react-native-reanimated';
 
-/** For movement that carries the lesson, which reduced motion keeps. */
-export function createLessonTiming(
+export const EASE_IN_OUT = Easing.inOut(Easing.quad);
+
+/** For an animation that conveys information, and so also runs with reduced motion. */
+export function createEssentialTiming(
   durationMs: number,
   easing: WithTimingConfig['easing'] = Easing.linear,
 ): WithTimingConfig {
