@@ -1,5 +1,5 @@
 /** The assumed delay between `play` and the first sample, until the player reports a position. */
-export const START_LATENCY_MS = 40;
+export const START_LATENCY_MS = 90;
 /** A smaller drift is left alone, so that the jitter of the reports does not shake the hares. */
 export const DRIFT_TOLERANCE_MS = 8;
 
