@@ -3,9 +3,13 @@ import { Platform } from 'react-native';
 function handleTouchStart({ target }: TouchEvent): void {
   if (!(target instanceof Node)) return;
   // The touchend of a removed element reaches that element only.
-  target.addEventListener('touchend', (event) => !target.isConnected && event.preventDefault(), {
-    once: true,
-  });
+  target.addEventListener(
+    'touchend',
+    (event) => !target.isConnected && event.cancelable && event.preventDefault(),
+    {
+      once: true,
+    },
+  );
 }
 
 /**

@@ -25,7 +25,7 @@ export class AppDriver {
   async waitForScreen(screenName: string): Promise<void> {
     const screen = this.page.getByTestId(`screen-${screenName}`).last();
     await expect(screen).toBeVisible();
-    await expect(screen).not.toHaveAttribute('aria-busy', 'true');
+    await expect(screen.getByTestId(/^(loading-cover|input-blocker)$/)).toHaveCount(0);
     await this.page.waitForTimeout(SCREEN_SETTLE_MS);
   }
 

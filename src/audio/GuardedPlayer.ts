@@ -74,7 +74,8 @@ export class GuardedPlayer {
   release(): void {
     clearTimeout(this.loadTimer);
     this.subscription?.remove();
-    // Android frees the player asynchronously, and remove() alone only unregisters it.
+    // On Android, pause() blocks until a queued seek has run, which would otherwise reject on the
+    // released player. remove() alone only unregisters the player.
     this.callPlayer((player) => {
       player.pause();
       player.remove();

@@ -119,8 +119,9 @@ export class SoundChannel {
     const { voice } = this;
     if (!voice || !this.shouldPlay) {
       // After an interruption, both platforms resume players that were stopped during it.
-      if (status.playing && voice) this.player.pause();
-      if (status.playing && !voice) this.resetPlayer();
+      if (status.playing) this.player.pause();
+      // Android can report each seek of a paused player as playing, so a seek at 0 would loop.
+      if (status.playing && !voice && status.currentTime > 0) this.player.rewind();
       return;
     }
     this.isPlaying = status.playing;

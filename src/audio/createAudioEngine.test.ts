@@ -105,8 +105,16 @@ describe('ending a voice', () => {
     const { engine, player, voiceId } = playNote();
     engine.stop(voiceId);
     player.calls = [];
-    player.emitStatus({ playing: true });
+    player.emitStatus({ playing: true, currentTime: 0.25 });
     expect(player.calls).toEqual(['pause', 'seekTo(0,0,0)']);
+  });
+
+  it('does not answer the report of its own rewind with another seek', () => {
+    const { engine, player, voiceId } = playNote();
+    engine.stop(voiceId);
+    player.calls = [];
+    player.emitStatus({ playing: true, currentTime: 0 });
+    expect(player.calls).toEqual(['pause']);
   });
 });
 

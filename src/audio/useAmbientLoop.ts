@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/storeHooks';
 import { FOREST_ROUTES, type RouteName } from '../navigation/routes';
-import { useIsInBackground } from '../navigation/useIsInBackground';
+import { useIsInBackground } from '../navigation/useAppState';
 import { createAmbientLoop } from './ambientLoop';
 
 /** Plays the forest recording on the forest's screens, and fades it out on the others. */

@@ -12,6 +12,7 @@ import {
   useIsSceneRunning,
 } from '../guidance/GuidanceContext';
 import type { Rect } from '../layout/geometry';
+import { useIsInterrupted } from '../navigation/useAppState';
 import { useIsScreenActive } from '../navigation/useIsScreenActive';
 import { PlayLimitWatcher } from '../playLimit/PlayLimitWatcher';
 import { COLOURS } from '../ui/tokens';
@@ -31,6 +32,7 @@ export function ChildScreen({ testID, captionArea, children }: ChildScreenProps)
   const frame = useSceneFrame();
   const { audioEngine } = useServices();
   const isScreenActive = useIsScreenActive();
+  const isInterrupted = useIsInterrupted();
   const { tracker, isLoaded } = useSceneLoading();
   const [guidance] = useState(() => createGuidance(audioEngine));
   const { recordTouch } = guidance.activity;
@@ -43,11 +45,10 @@ export function ChildScreen({ testID, captionArea, children }: ChildScreenProps)
 
   return (
     <GuidanceContext value={guidance}>
-      <SceneRunningContext value={isLoaded && isScreenActive}>
+      <SceneRunningContext value={isLoaded && isScreenActive && !isInterrupted}>
         <NarratorSwitch />
         <View
           testID={testID}
-          aria-busy={!isLoaded}
           style={styles.screen}
           onTouchStart={recordTouch}
           onTouchMove={recordTouch}
@@ -56,7 +57,10 @@ export function ChildScreen({ testID, captionArea, children }: ChildScreenProps)
             <PlayLimitWatcher>{children}</PlayLimitWatcher>
           </ImageLoadContext>
           <NarrationCaption bounds={captionArea ?? frame.captionArea} />
-          <Animated.View style={[styles.cover, coverStyle]} />
+          <Animated.View
+            testID={isLoaded ? undefined : 'loading-cover'}
+            style={[styles.cover, coverStyle]}
+          />
         </View>
       </SceneRunningContext>
     </GuidanceContext>

@@ -3,6 +3,7 @@ import {
   useEffect,
   useEffectEvent,
   useLayoutEffect,
+  useRef,
   useState,
   type ReactNode,
 } from 'react';
@@ -33,6 +34,7 @@ export function Instructions({ introLine, instructionLine }: InstructionsProps):
   const isSceneRunning = useIsSceneRunning();
   const isPerforming = useSceneMode() === 'performing';
   const [isHintRequested, setIsHintRequested] = useState(!narrationOn);
+  const hasOpenedRef = useRef(false);
   const hideHint = useCallback(() => setIsHintRequested(false), []);
 
   const repeatInstruction = (): void => {
@@ -41,6 +43,8 @@ export function Instructions({ introLine, instructionLine }: InstructionsProps):
   };
   const handleIdle = useEffectEvent(repeatInstruction);
   const speakOpening = useEffectEvent(() => {
+    if (hasOpenedRef.current) return;
+    hasOpenedRef.current = true;
     narrator.speak(...(introLine ? [introLine] : []), instructionLine);
   });
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import type { AccessibilityActionEvent, AccessibilityProps, ViewProps } from 'react-native';
+import type { AccessibilityProps, ViewProps } from 'react-native';
 import Animated, { type AnimatedProps } from 'react-native-reanimated';
 import { getRectStyle, type Rect } from '../layout/geometry';
-import { getActivationProps } from '../touch/getActivationProps';
+import { getActionProps } from '../touch/getActionProps';
 
 interface Adjustment {
   onIncrement(): void;
@@ -35,28 +35,15 @@ export function TouchTarget({
 }: TouchTargetProps): ReactNode {
   return (
     <Animated.View
-      role="button"
+      // iOS does not map `role="slider"` to its adjustable trait.
+      accessibilityRole={adjustment ? 'adjustable' : 'button'}
       aria-label={label}
-      {...getActivationProps(onActivate)}
-      {...(adjustment && getAdjustmentProps(adjustment, onActivate))}
+      {...getActionProps({
+        activate: onActivate,
+        ...(adjustment && { increment: adjustment.onIncrement, decrement: adjustment.onDecrement }),
+      })}
       {...viewProps}
       style={[getRectStyle(bounds), style]}
     />
   );
-}
-
-function getAdjustmentProps(adjustment: Adjustment, onActivate: () => void): AccessibilityProps {
-  const actions: Record<string, () => void> = {
-    activate: onActivate,
-    increment: adjustment.onIncrement,
-    decrement: adjustment.onDecrement,
-  };
-  return {
-    // `role` takes precedence, and iOS does not map its `slider` value to the adjustable trait.
-    role: undefined,
-    accessibilityRole: 'adjustable',
-    accessibilityActions: Object.keys(actions).map((name) => ({ name })),
-    onAccessibilityAction: (event: AccessibilityActionEvent) =>
-      actions[event.nativeEvent.actionName](),
-  };
 }

@@ -56,7 +56,7 @@ export function useHintGesture(getGesture: () => HintGesture): void {
 
 export const SceneRunningContext = createContext(false);
 
-/** True from when the scene is visible and its introduction has started, until the screen is left. */
+/** True while the scene is visible: loaded, not left, and not covered by the system. */
 export function useIsSceneRunning(): boolean {
   return useContext(SceneRunningContext);
 }

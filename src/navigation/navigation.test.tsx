@@ -62,6 +62,23 @@ describe('the background', () => {
   });
 });
 
+describe('an interruption on iOS', () => {
+  it('starts no note of a memory sequence', async () => {
+    const { audioEngine } = await renderGame('memory');
+    setAppState('inactive');
+    await advanceTime(12_000);
+    expect(audioEngine.getPlayedKeys('bird_')).toEqual([]);
+  });
+
+  it('stops the race, whose clock would leave its audio behind', async () => {
+    const { audioEngine } = await renderGame('rhythm');
+    activate(screen.getByTestId('start-flag'));
+    setAppState('inactive');
+    setAppState('active');
+    expect(audioEngine.getPlayingKeys('race_')).toEqual([]);
+  });
+});
+
 describe('a render error', () => {
   const error = new Error('Render failed');
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useIsInBackground } from './useIsInBackground';
+import { useIsInBackground } from './useAppState';
 
 /** False in the background, and while the screen fades out after it was left. */
 export function useIsScreenActive(): boolean {

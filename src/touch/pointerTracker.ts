@@ -40,7 +40,7 @@ export function createPointerTracker(): PointerTracker {
     },
     movePointer(pointer) {
       const previous = activePointers.get(pointer.id);
-      // Android reports every finger as changed when any of them moves.
+      // A change of pressure alone is also reported as a move.
       if (!previous || (previous.x === pointer.x && previous.y === pointer.y)) return;
       activePointers.set(pointer.id, pointer);
       handlers?.onPointerMove?.(pointer);

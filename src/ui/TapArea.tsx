@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { getDistanceToRect, getRectStyle, type Point, type Rect } from '../layout/geometry';
-import { getActivationProps } from '../touch/getActivationProps';
+import { getActionProps } from '../touch/getActionProps';
 import { useTouchGesture } from '../touch/useTouchGesture';
 
 export interface TapAreaProps extends AccessibilityProps {
@@ -36,7 +36,7 @@ export function TapArea({ label, bounds, onTap, children, ...viewProps }: TapAre
         role="button"
         aria-label={label}
         collapsable={false}
-        {...getActivationProps(onTap)}
+        {...getActionProps({ activate: onTap })}
         {...viewProps}
         style={getRectStyle(bounds)}
       >

@@ -70,7 +70,7 @@ export function ParentPage(props: ParentPageProps): ReactNode {
   );
 
   return (
-    <View testID={testID} aria-busy={isInputBlocked} style={styles.page}>
+    <View testID={testID} style={styles.page}>
       <CornerBranch />
       {/* Android draws edge to edge and does not resize the window, so it needs the padding too. */}
       <KeyboardAvoidingView
@@ -124,7 +124,9 @@ export function ParentPage(props: ParentPageProps): ReactNode {
           </View>
         </View>
       )}
-      {isInputBlocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {isInputBlocked && (
+        <View testID="input-blocker" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

@@ -1,7 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSoundPlayer } from '../../audio/SoundProvider';
-import { useDeclareSceneMode, useGuidance } from '../../guidance/GuidanceContext';
+import {
+  useDeclareSceneMode,
+  useGuidance,
+  useIsSceneRunning,
+} from '../../guidance/GuidanceContext';
 import { NOTE_VALUES, RACE_DURATION_MS, type NoteValue } from '../../music/noteValues';
 import { BEFORE_RUN_TIME_MS } from './hopRules';
 import { START_LATENCY_MS } from './RaceClock';
@@ -26,6 +30,7 @@ interface Race {
 export function useRace(): Race {
   const soundPlayer = useSoundPlayer();
   const { narrator, conceptNamer } = useGuidance();
+  const isSceneRunning = useIsSceneRunning();
   const player = useMemo(() => new RacePlayer(soundPlayer), [soundPlayer]);
   const raceClock = useRunClock(RACE_DURATION_MS);
   const previewClocks = {
@@ -38,7 +43,15 @@ export function useRace(): Race {
   const [hasToggledLane, setHasToggledLane] = useState(false);
 
   useDeclareSceneMode(phase === 'running' ? 'performing' : 'free');
-  useEffect(() => () => player.stop(), [player]);
+  // An interruption pauses the audio but not the clock, so the hares return to the start.
+  if (phase === 'running' && !isSceneRunning) setPhase('ready');
+  useEffect(() => {
+    if (!isSceneRunning) return undefined;
+    return () => {
+      if (player.positionMs !== undefined) raceClock.reset();
+      player.stop();
+    };
+  }, [isSceneRunning, player, raceClock]);
   // In an effect, after the explanation's cleanup: silence would otherwise start its next line.
   useEffect(() => {
     if (phase === 'running') narrator.stop();
@@ -54,7 +67,7 @@ export function useRace(): Race {
       player.positionMs ?? (phase === 'finished' ? RACE_DURATION_MS : BEFORE_RUN_TIME_MS),
     start() {
       // A child who keeps tapping the flag would otherwise never see the finish.
-      if (player.positionMs !== undefined) return;
+      if (player.positionMs !== undefined || !isSceneRunning) return;
       player.start({ onPositionChange: raceClock.runFrom, onFinish: () => setPhase('finished') });
       conceptNamer.cancel();
       setPhase('running');

@@ -11,7 +11,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { getDistanceToRect } from '../../layout/geometry';
-import { getActivationProps } from '../../touch/getActivationProps';
+import { getActionProps } from '../../touch/getActionProps';
 import { useTouchGesture } from '../../touch/useTouchGesture';
 import { getRaisedStyle } from '../../ui/getRaisedStyle';
 import { COLOURS, RADII, SPACING } from '../../ui/tokens';
@@ -57,7 +57,7 @@ export function GateDots({ lock, isHolding, onActivate }: GateDotsProps): ReactN
         aria-label={t('parents.gate.dotsLabel')}
         accessibilityHint={t('parents.gate.dotsHint')}
         collapsable={false}
-        {...getActivationProps(onActivate)}
+        {...getActionProps({ activate: onActivate })}
         style={[styles.control, getRaisedStyle(COLOURS.paper, COLOURS.edge, isHolding)]}
       >
         {DOT_INDICES.map((index) => (

@@ -68,12 +68,7 @@ export function ParentalGateScreen({ route }: ScreenProps<'ParentalGate'>): Reac
 
   return (
     <GestureDetector gesture={screenGesture} touchAction="pan-y">
-      <View
-        testID="screen-parental-gate"
-        aria-busy={isInputBlocked}
-        collapsable={false}
-        style={styles.screen}
-      >
+      <View testID="screen-parental-gate" collapsable={false} style={styles.screen}>
         <CornerBranch />
         <KeyboardAvoidingView behavior="padding" style={styles.body}>
           <ScrollView
