@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { App } from '../App';
+import type { Services } from '../src/context/ServicesContext';
 import type { GameId } from '../src/games/gameIds';
 import type { Repository } from '../src/storage/repository';
 import { createInMemoryCrashReporter } from './createInMemoryCrashReporter';
@@ -10,6 +11,7 @@ import { FakeAudioEngine } from './FakeAudioEngine';
 /** Longer than the time after which a scene appears although Jest never loads its images. */
 const SCENE_READY_MS = 2600;
 const TIME_STEP_MS = 100;
+const FRAME_INTERVAL_MS = 250;
 
 export interface RenderedApp {
   audioEngine: FakeAudioEngine;
@@ -38,15 +40,29 @@ export async function navigateThrough(testID: string, screenName: string): Promi
   await advanceTime(SCENE_READY_MS);
 }
 
+/** Each frame of the idle animations costs real time, so tests draw only a few a second. */
+function lowerFrameRate(): void {
+  Object.assign(globalThis, {
+    requestAnimationFrame: (callback: FrameRequestCallback) =>
+      setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS),
+    cancelAnimationFrame: clearTimeout,
+  });
+}
+
+export async function renderAppWithServices(services: Services): Promise<void> {
+  lowerFrameRate();
+  AppState.currentState = 'active';
+  render(<App services={services} />);
+  await advanceTime(SCENE_READY_MS + TIME_STEP_MS);
+}
+
 /** Renders the whole app on fakes, up to its first screen. Call `jest.useFakeTimers()` first. */
 export async function renderApp(
   repository: Repository = createInMemoryRepository(),
   audioEngine: FakeAudioEngine = new FakeAudioEngine(),
 ): Promise<RenderedApp> {
   const crashReporter = createInMemoryCrashReporter();
-  AppState.currentState = 'active';
-  render(<App services={{ audioEngine, repository, crashReporter }} />);
-  await advanceTime(SCENE_READY_MS + TIME_STEP_MS);
+  await renderAppWithServices({ audioEngine, repository, crashReporter });
   return { audioEngine, crashReporter };
 }
 

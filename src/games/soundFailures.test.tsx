@@ -1,9 +1,13 @@
-import { render, screen } from '@testing-library/react-native';
-import { App } from '../../App';
+import { screen } from '@testing-library/react-native';
 import { createFakeAudioBackend } from '../../test/createFakeAudioBackend';
 import { createInMemoryCrashReporter } from '../../test/createInMemoryCrashReporter';
 import { createInMemoryRepository } from '../../test/createInMemoryRepository';
-import { activate, advanceTime, navigateThrough } from '../../test/renderApp';
+import {
+  activate,
+  advanceTime,
+  navigateThrough,
+  renderAppWithServices,
+} from '../../test/renderApp';
 import { createAudioEngine } from '../audio/createAudioEngine';
 import { SOUND_MANIFEST, type SoundKey } from '../audio/soundManifest';
 import type { GameId } from './gameIds';
@@ -61,8 +65,7 @@ it.each(CASES)('$gameId stays playable without $failingKey', async ({ gameId, fa
     repository: createInMemoryRepository(),
     crashReporter: createInMemoryCrashReporter(),
   };
-  render(<App services={services} />);
-  await advanceTime(3000);
+  await renderAppWithServices(services);
   await navigateThrough('play-button', 'forest-map');
   await navigateThrough(`map-stop-${gameId}`, gameId);
   await waitForChildsTurn();
