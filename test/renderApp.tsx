@@ -12,6 +12,8 @@ import { FakeAudioEngine } from './FakeAudioEngine';
 const SCENE_READY_MS = 2600;
 const TIME_STEP_MS = 100;
 const FRAME_INTERVAL_MS = 250;
+/** Longer than any game's introduction and first instruction. */
+export const OPENING_LINES_MS = 7000;
 
 export interface RenderedApp {
   audioEngine: FakeAudioEngine;

@@ -1,16 +1,10 @@
-import type { Page } from '@playwright/test';
-import type { Point } from '../../src/layout/geometry';
 import { NOTES, type Note } from '../../src/music/notes';
 import type { AudioObserver } from '../support/AudioObserver';
 import { expect, test } from '../support/fixtures';
-import { getLocatorCentre } from '../support/TouchScreen';
+import { getOwlCentres } from '../support/getOwlCentres';
 
 const SCALE_KEYS = NOTES.map((note) => `owl_${note}`);
 const HOOT_DURATION_MS = 850;
-
-function getOwlCentres(page: Page, notes: readonly Note[]): Promise<Point[]> {
-  return Promise.all(notes.map((note) => getLocatorCentre(page.getByTestId(`owl-${note}`))));
-}
 
 /** Expects exactly `notes`, each of them starting before the first has ended. */
 async function expectNotesTogether(audio: AudioObserver, notes: Note[]): Promise<void> {

@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 import type { Point } from '../../src/layout/geometry';
 import { NOTES } from '../../src/music/notes';
+import { WINDOW_SIZES } from '../../test/windowSizes';
 import { expect, test } from '../support/fixtures';
 import { getBounds, getLocatorCentre } from '../support/TouchScreen';
+
+const [PORTRAIT_PHONE] = WINDOW_SIZES;
 
 async function getThreadTop(page: Page, spiderIndex: number): Promise<Point> {
   const { x, y, width } = await getBounds(page.getByTestId(`spider-thread-${spiderIndex}`));
@@ -43,10 +46,16 @@ test('a cancelled drag of three spiders leaves none of them held', async ({ page
   }
 });
 
-test('a rotation keeps the spiders and the selected chord', async ({ page, app, touch }) => {
+test('a rotation lays the game out again, and keeps the spiders and the selected chord', async ({
+  page,
+  app,
+  touch,
+}) => {
   await app.tap('chord-G');
   await touch.tap(await getThreadTop(page, 0));
-  await page.setViewportSize({ width: 844, height: 390 });
+  await app.setWindowSize(PORTRAIT_PHONE);
+  await expect(page.getByTestId('repeat-button')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('chord-Am')).toBeInViewport({ ratio: 1 });
 
   await expect(page.getByTestId('spider-0')).toHaveAttribute('aria-valuetext', 'do aigu');
   await expect(page.getByTestId('chord-G')).toHaveAttribute('aria-selected', 'true');

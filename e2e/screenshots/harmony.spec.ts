@@ -1,7 +1,7 @@
 import type { Note } from '../../src/music/notes';
 import { expect } from '../support/fixtures';
+import { getOwlCentres } from '../support/getOwlCentres';
 import { testAtEveryWindowSize } from '../support/testAtEveryWindowSize';
-import { getLocatorCentre } from '../support/TouchScreen';
 
 const SINGING_STATES: Record<string, Note[]> = {
   solo: ['F4'],
@@ -19,10 +19,7 @@ testAtEveryWindowSize('harmony', async ({ page, app, touch, audio }) => {
   await app.captureScreenshot('harmony-idle');
 
   for (const [stateName, notes] of Object.entries(SINGING_STATES)) {
-    const centres = await Promise.all(
-      notes.map((note) => getLocatorCentre(page.getByTestId(`owl-${note}`))),
-    );
-    await touch.pressTogether(centres);
+    await touch.pressTogether(await getOwlCentres(page, notes));
     // A hoot is shorter than a capture on a slow machine. Paused, it holds its pose until it times out.
     await audio.pauseFromOutside();
     await page.waitForTimeout(POSE_SETTLE_MS);

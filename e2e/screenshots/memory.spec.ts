@@ -1,5 +1,5 @@
 import { MAX_LENGTH } from '../../src/games/memory/memoryRules';
-import { getTurnCue, listenToSequence, tapBirds } from '../support/memoryGame';
+import { getTurnCue, tapBirds, waitForSequence } from '../support/memoryGame';
 import { testAtEveryWindowSize } from '../support/testAtEveryWindowSize';
 
 const ANIMATION_SETTLE_MS = 400;
@@ -15,7 +15,7 @@ testAtEveryWindowSize('memory round', async ({ page, app, touch, audio }) => {
   );
   await app.captureScreenshot('memory-listening');
 
-  const [firstNote, secondNote] = await listenToSequence(page, audio);
+  const [firstNote, secondNote] = await waitForSequence(page, audio);
   await tapBirds(page, touch, audio, [firstNote]);
   await page.waitForTimeout(2 * ANIMATION_SETTLE_MS);
   await app.captureScreenshot('memory-turn');
@@ -25,7 +25,7 @@ testAtEveryWindowSize('memory round', async ({ page, app, touch, audio }) => {
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
   await app.captureScreenshot('memory-listen-again');
 
-  await listenToSequence(page, audio);
+  await waitForSequence(page, audio);
   await tapBirds(page, touch, audio, [firstNote, secondNote]);
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
   await app.captureScreenshot('memory-success');
@@ -37,7 +37,7 @@ testAtEveryWindowSize('memory celebration', async ({ page, app, touch, audio }) 
   let notes: string[] = [];
   while (notes.length < MAX_LENGTH) {
     while (!(await getTurnCue(page).isVisible())) await page.clock.fastForward(CLOCK_STEP_MS);
-    notes = await listenToSequence(page, audio);
+    notes = await waitForSequence(page, audio);
     await tapBirds(page, touch, audio, notes);
   }
   await audio.waitForOnset('sfx_celebration');

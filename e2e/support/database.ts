@@ -21,17 +21,17 @@ function replaceWorkerSql({ pattern, replacement }: SqlReplacement): void {
 function buildProfileSql(name: string, index: number, visitedGameCount: number): string {
   const colour = BIRD_COLOURS[(index + 4) % BIRD_COLOURS.length];
   const animal = ANIMALS[index % ANIMALS.length];
-  const daysAgo = (dayCount: number): string =>
+  const formatPastDate = (dayCount: number): string =>
     new Date(Date.now() - dayCount * 86_400_000).toISOString();
   const progressSql = GAME_IDS.slice(GAME_IDS.length - visitedGameCount).map(
     (gameId, gameIndex) =>
-      `INSERT INTO GameProgress VALUES ('${index}', '${gameId}', ${1 + 3 * gameIndex}, '${daysAgo(gameIndex)}', ${45 + 410 * gameIndex});`,
+      `INSERT INTO GameProgress VALUES ('${index}', '${gameId}', ${1 + 3 * gameIndex}, '${formatPastDate(gameIndex)}', ${45 + 410 * gameIndex});`,
   );
   return [
-    `INSERT INTO ChildProfile VALUES ('${index}', '${name}', '${colour}', '${animal}', '${daysAgo(9)}', '${daysAgo(9)}');`,
+    `INSERT INTO ChildProfile VALUES ('${index}', '${name}', '${colour}', '${animal}', '${formatPastDate(9)}', '${formatPastDate(9)}');`,
     ...progressSql,
     visitedGameCount > 0
-      ? `INSERT INTO MemoryRecord VALUES ('${index}', 5, 3, '${daysAgo(0)}');`
+      ? `INSERT INTO MemoryRecord VALUES ('${index}', 5, 3, '${formatPastDate(0)}');`
       : '',
   ].join('\n');
 }

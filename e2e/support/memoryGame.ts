@@ -7,7 +7,7 @@ export function getTurnCue(page: Page): Locator {
 }
 
 /** Waits for the child's turn, and returns the notes that the birds sang before it. */
-export async function listenToSequence(page: Page, audio: AudioObserver): Promise<string[]> {
+export async function waitForSequence(page: Page, audio: AudioObserver): Promise<string[]> {
   await expect(getTurnCue(page)).toBeVisible({ timeout: 40_000 });
   return (await audio.getOnsetKeys('bird_')).map((key) => key.replace('bird_', ''));
 }

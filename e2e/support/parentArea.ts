@@ -63,6 +63,14 @@ export class ParentAreaDriver {
     await this.navigate('close-button', nextScreenName);
   }
 
+  /** From a fresh install, turns narration off and returns to Launch. */
+  async launchWithoutNarration(): Promise<void> {
+    await this.app.launch();
+    await this.open();
+    await this.tap('narration-switch');
+    await this.close('launch');
+  }
+
   /** From a fresh install, creates a profile and opens the map with it. */
   async launchWithNewProfile(profile: NewProfile): Promise<void> {
     await this.app.launch();

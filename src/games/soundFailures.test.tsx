@@ -2,25 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { createFakeAudioBackend } from '../../test/createFakeAudioBackend';
 import { createInMemoryCrashReporter } from '../../test/createInMemoryCrashReporter';
 import { createInMemoryRepository } from '../../test/createInMemoryRepository';
-import {
-  activate,
-  advanceTime,
-  navigateThrough,
-  renderAppWithServices,
-} from '../../test/renderApp';
+import { activateMainTargets } from '../../test/gameTargets';
+import { advanceTime, navigateThrough, renderAppWithServices } from '../../test/renderApp';
 import { createAudioEngine } from '../audio/createAudioEngine';
 import { SOUND_MANIFEST, type SoundKey } from '../audio/soundManifest';
-import type { GameId } from './gameIds';
 import { GAMES } from './registry';
-
-const MAIN_TARGETS: Record<GameId, RegExp> = {
-  tempo: /^crank$/,
-  pitch: /^spider-(\d|web)$/,
-  harmony: /^owl-/,
-  dynamics: /^bubble-/,
-  rhythm: /^start-flag$/,
-  memory: /^memory-bird-/,
-};
 
 const CASES = Object.values(GAMES).flatMap((game) =>
   [...game.soundKeys, game.introLine, game.instructionLine].map((failingKey) => ({
@@ -44,7 +30,7 @@ function createFailingEngine(failingKey: SoundKey) {
 }
 
 /** The repeat button is enabled whenever no race or sequence is playing. */
-function waitForChildsTurn() {
+function waitForUnlockedInput() {
   return screen.findByRole(
     'button',
     { name: 'Répéter la consigne', disabled: false },
@@ -68,11 +54,11 @@ it.each(CASES)('$gameId stays playable without $failingKey', async ({ gameId, fa
   await renderAppWithServices(services);
   await navigateThrough('play-button', 'forest-map');
   await navigateThrough(`map-stop-${gameId}`, gameId);
-  await waitForChildsTurn();
+  await waitForUnlockedInput();
 
-  screen.getAllByTestId(MAIN_TARGETS[gameId]).forEach((target) => activate(target));
+  activateMainTargets(gameId);
   await advanceTime(1000);
 
-  expect(await waitForChildsTurn()).toBeOnTheScreen();
+  expect(await waitForUnlockedInput()).toBeOnTheScreen();
   expect(play.mock.calls.filter(([key]) => GAMES[gameId].soundKeys.includes(key))).not.toEqual([]);
 });

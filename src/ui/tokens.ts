@@ -29,7 +29,7 @@ export const TINTS = {
 } as const;
 export type TintName = keyof typeof TINTS;
 
-export const SPACING = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
+export const SPACING = { xs: 4, sm: 8, md: 16, lg: 24 } as const;
 
 export const RADII = { control: 16, card: 24, panel: 28, pill: 999 } as const;
 

@@ -1,11 +1,11 @@
 import { clamp } from '../../../src/layout/geometry';
-import { type Attributes, readNumber, readNumbers } from './attributes';
-import { BRUSHES, type Brush, hasPooling, readBrush } from './brush';
+import type { Random } from '../../../src/random';
+import { readNumber, readNumbers, type Attributes } from './attributes';
+import { BRUSHES, hasPooling, readBrush, type Brush } from './brush';
 import type { Wash } from './paintWash';
-import type { Random } from './random';
 import { rasteriseMask } from './rasteriseMask';
 import { createContour } from './shapes/contour';
-import { type Polyline, getBounds } from './shapes/polyline';
+import { getBounds, type Polyline } from './shapes/polyline';
 import type { Surface } from './surface';
 import type { Transform } from './transform';
 

@@ -1,6 +1,7 @@
-import { type Brush, hasPooling } from './brush';
+import type { Random } from '../../../src/random';
+import { hasPooling, type Brush } from './brush';
 import { lerp } from './interpolation';
-import { type Mask, blurMask, sampleMask } from './mask';
+import { blurMask, sampleMask, type Mask } from './mask';
 import {
   EDGE_NOISE,
   PAPER_NOISE,
@@ -10,7 +11,6 @@ import {
   sampleNearest,
 } from './noise';
 import {
-  type PixelNoise,
   computeCastShadow,
   computeDensity,
   computeDryBrushCoverage,
@@ -23,10 +23,10 @@ import {
   computeMixFraction,
   computePooling,
   computeRim,
+  type PixelNoise,
 } from './pigmentEffects';
-import type { Random } from './random';
 import type { Vertex } from './shapes/polyline';
-import { type Surface, parseAbsorbance } from './surface';
+import { parseAbsorbance, type Surface } from './surface';
 
 /** One application of paint. Lengths and positions are in pixels. */
 export interface Wash {

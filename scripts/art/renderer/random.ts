@@ -1,5 +1,4 @@
-/** Returns a number in [0, 1). */
-export type Random = () => number;
+import type { Random } from '../../../src/random';
 
 const FNV_OFFSET_BASIS = 2166136261;
 const FNV_PRIME = 16777619;

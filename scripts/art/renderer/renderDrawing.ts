@@ -1,11 +1,12 @@
-import { type Shape, createContourWash, createFillWash } from './createWashes';
+import type { Random } from '../../../src/random';
+import { createContourWash, createFillWash, type Shape } from './createWashes';
 import type { Mask } from './mask';
-import { type Wash, paintWash } from './paintWash';
+import { paintWash, type Wash } from './paintWash';
 import type { Drawing, ViewBox } from './parseDrawing';
-import { type Random, createRandom } from './random';
-import { type ElementSelection, type SelectedElement, selectElements } from './selectElements';
+import { createRandom } from './random';
+import { selectElements, type ElementSelection, type SelectedElement } from './selectElements';
 import { createPolygons } from './shapes/createPolygons';
-import { type RgbaImage, type Surface, convertToRgba, createSurface } from './surface';
+import { convertToRgba, createSurface, type RgbaImage, type Surface } from './surface';
 import { parseTransform } from './transform';
 
 export interface RenderOptions extends ElementSelection {

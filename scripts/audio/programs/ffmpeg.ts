@@ -7,13 +7,17 @@ export interface Loudness {
   integratedLufs: number;
 }
 
-const QUIET = ['-loglevel', 'error'];
-const RAW_SAMPLES = ['-f', 'f32le', '-ac', '1'];
+const LOG_LEVEL_ARGUMENTS = ['-loglevel', 'error'];
+const RAW_FORMAT_ARGUMENTS = ['-f', 'f32le', '-ac', '1'];
 
 function runOnSignal({ samples, sampleRate }: Signal, outputArguments: string[]): Buffer {
-  const inputArguments = [...RAW_SAMPLES, '-ar', `${sampleRate}`, '-i', '-'];
+  const inputArguments = [...RAW_FORMAT_ARGUMENTS, '-ar', `${sampleRate}`, '-i', '-'];
   const input = Buffer.from(samples.buffer, samples.byteOffset, samples.byteLength);
-  return runProgram('ffmpeg', [...QUIET, ...inputArguments, ...outputArguments], input);
+  return runProgram(
+    'ffmpeg',
+    [...LOG_LEVEL_ARGUMENTS, ...inputArguments, ...outputArguments],
+    input,
+  );
 }
 
 function convertToSamples(bytes: Buffer): Float32Array {
@@ -22,14 +26,14 @@ function convertToSamples(bytes: Buffer): Float32Array {
 
 /** Decodes any audio file to mono at `sampleRate`. */
 export function decodeFile(filePath: string, sampleRate: number): Signal {
-  const outputArguments = [...RAW_SAMPLES, '-ar', `${sampleRate}`, '-'];
-  const output = runProgram('ffmpeg', [...QUIET, '-i', filePath, ...outputArguments]);
+  const outputArguments = [...RAW_FORMAT_ARGUMENTS, '-ar', `${sampleRate}`, '-'];
+  const output = runProgram('ffmpeg', [...LOG_LEVEL_ARGUMENTS, '-i', filePath, ...outputArguments]);
   return { samples: convertToSamples(output), sampleRate };
 }
 
 /** Applies `filters`, written in ffmpeg's filter syntax, in order. */
 export function applyFilters(signal: Signal, filters: string[]): Signal {
-  const output = runOnSignal(signal, ['-af', filters.join(','), ...RAW_SAMPLES, '-']);
+  const output = runOnSignal(signal, ['-af', filters.join(','), ...RAW_FORMAT_ARGUMENTS, '-']);
   return { ...signal, samples: convertToSamples(output) };
 }
 
@@ -56,6 +60,8 @@ export function writeM4aFile(filePath: string, signal: Signal, kilobitRate: numb
 
 export function readDurationMs(filePath: string): number {
   const query = ['-show_entries', 'stream=duration', '-select_streams', 'a:0', '-of', 'csv=p=0'];
-  const durationSeconds = Number(runProgram('ffprobe', [...QUIET, ...query, filePath]).toString());
+  const durationSeconds = Number(
+    runProgram('ffprobe', [...LOG_LEVEL_ARGUMENTS, ...query, filePath]).toString(),
+  );
   return Math.round(durationSeconds * 1000);
 }

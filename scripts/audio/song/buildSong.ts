@@ -43,8 +43,8 @@ function synthesiseSong(phrases: Phrase[]): Signal {
 
 function writeSong(key: string, phrases: Phrase[]): void {
   const text = phrases.flatMap((phrase) => phrase.syllables).join(' ');
-  const synthesise = (): Signal => synthesiseSong(phrases);
-  writeVoiceSound({ key, text, kilobitRate: KILOBIT_RATE, synthesise });
+  const synthesiseSignal = (): Signal => synthesiseSong(phrases);
+  writeVoiceSound({ key, text, kilobitRate: KILOBIT_RATE, synthesiseSignal });
 }
 
 export function buildSong(): void {

@@ -59,7 +59,7 @@ function synthesiseLine(text: string): Signal {
 
 export function buildNarration(): void {
   for (const [key, text] of Object.entries(narration)) {
-    const synthesise = (): Signal => synthesiseLine(text);
-    writeVoiceSound({ key, text, kilobitRate: KILOBIT_RATE, synthesise });
+    const synthesiseSignal = (): Signal => synthesiseLine(text);
+    writeVoiceSound({ key, text, kilobitRate: KILOBIT_RATE, synthesiseSignal });
   }
 }

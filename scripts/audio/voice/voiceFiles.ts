@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-
 import type { Signal } from '../dsp/signal';
 import { writeM4aFile } from '../programs/ffmpeg';
 import { getSoundPath } from '../soundFiles';
@@ -17,7 +16,7 @@ interface VoiceSound {
   key: string;
   text: string;
   kilobitRate: number;
-  synthesise: () => Signal;
+  synthesiseSignal: () => Signal;
 }
 
 const VOICE_SOURCES_PATH = path.join(__dirname, 'voiceSources.json');
@@ -50,7 +49,7 @@ export function identifyRecording(
 }
 
 /** Synthesises the file of `key`, unless a recording has replaced it. */
-export function writeVoiceSound({ key, text, kilobitRate, synthesise }: VoiceSound): void {
+export function writeVoiceSound({ key, text, kilobitRate, synthesiseSignal }: VoiceSound): void {
   const filePath = getSoundPath(key, 'm4a');
   const readHashes = (): Omit<VoiceSource, 'origin'> => ({
     textHash: computeHash(text),
@@ -64,6 +63,6 @@ export function writeVoiceSound({ key, text, kilobitRate, synthesise }: VoiceSou
     writeVoiceSource(key, recording);
     return;
   }
-  writeM4aFile(filePath, synthesise(), kilobitRate);
+  writeM4aFile(filePath, synthesiseSignal(), kilobitRate);
   writeVoiceSource(key, { origin: 'synthetic', ...readHashes() });
 }

@@ -3,7 +3,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { createInMemoryRepository } from '../../../test/createInMemoryRepository';
 import { emitTouches } from '../../../test/emitTouches';
 import { FakeAudioEngine } from '../../../test/FakeAudioEngine';
-import { activate, advanceTime, renderGame } from '../../../test/renderApp';
+import { activate, advanceTime, OPENING_LINES_MS, renderGame } from '../../../test/renderApp';
 import { DEFAULT_SETTINGS } from '../../storage/storedData';
 
 // `Math.random` draws both the note and the size.
@@ -80,7 +80,7 @@ describe('the dynamics game', () => {
 
   it('names the dynamic of a popped bubble in the next pause', async () => {
     const { audioEngine } = await renderGame('dynamics');
-    await advanceTime(7000);
+    await advanceTime(OPENING_LINES_MS);
 
     activate(getBubbles()[3]);
     await advanceTime(2000);

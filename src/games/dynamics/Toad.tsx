@@ -22,6 +22,8 @@ import { INFLATION_DURATION_MS } from './bubblePath';
 import type { Bubble } from './bubbleRules';
 
 const CHEEK_SWELLINGS: Record<Dynamic, number> = { p: 0.55, mf: 0.85, f: 1.2 };
+const OPAQUE_CHEEK_SWELLING = 0.3;
+const MIN_CHEEK_SCALE = 0.6;
 const INHALE_TIMING = createEssentialTiming(160, Easing.out(Easing.quad));
 const EXHALE_TIMING = createEssentialTiming(INFLATION_DURATION_MS, Easing.in(Easing.cubic));
 
@@ -41,14 +43,16 @@ export function Toad({ bounds, newestBubble }: { bounds: Rect; newestBubble?: Bu
     swelling.set(withSequence(ReduceMotion.Never, inhale, withTiming(0, EXHALE_TIMING)));
   }, [swelling, bubbleId, bubbleSize]);
 
-  const blowOpacity = useDerivedValue(() => interpolate(swelling.get(), [0, 0.3], [0, 1], 'clamp'));
+  const blowOpacity = useDerivedValue(() =>
+    interpolate(swelling.get(), [0, OPAQUE_CHEEK_SWELLING], [0, 1], 'clamp'),
+  );
   const eyelidOpacity = useDerivedValue(() =>
     swelling.get() > CHEEK_SWELLINGS.mf ? 1 : blink.get(),
   );
   const smileOpacity = useDerivedValue(() => 1 - blowOpacity.get());
   const cheekStyle = useAnimatedStyle(() => ({
     opacity: blowOpacity.get(),
-    transform: [{ scale: interpolate(swelling.get(), [0, 1], [0.6, 1]) }],
+    transform: [{ scale: interpolate(swelling.get(), [0, 1], [MIN_CHEEK_SCALE, 1]) }],
   }));
 
   return (

@@ -1,24 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
 import { emitTouches } from '../../../test/emitTouches';
-import { activate, advanceTime, renderGame } from '../../../test/renderApp';
+import { getTargetBounds } from '../../../test/gameTargets';
+import { activate, advanceTime, OPENING_LINES_MS, renderGame } from '../../../test/renderApp';
 import { SOUND_MANIFEST } from '../../audio/soundManifest';
 import { getCentre } from '../../layout/geometry';
 import type { Note } from '../../music/notes';
 import type { Pointer } from '../../touch/pointerTracker';
 
 const HOOT_DURATION_MS = SOUND_MANIFEST.owl_C4.durationMs;
-const OPENING_LINES_MS = 7000;
 const NAMING_DELAY_MS = 2000;
 
 /** Returns one finger on each owl. */
 function createPointers(...notes: Note[]): Pointer[] {
-  return notes.map((note, id) => {
-    const { left, top, width, height } = StyleSheet.flatten(
-      screen.getByTestId(`owl-${note}`).props.style,
-    );
-    return { id, ...getCentre({ x: left, y: top, width, height }) };
-  });
+  return notes.map((note, id) => ({ id, ...getCentre(getTargetBounds(`owl-${note}`)) }));
 }
 
 async function tapOwls(...notes: Note[]): Promise<void> {

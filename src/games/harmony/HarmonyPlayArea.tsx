@@ -18,15 +18,15 @@ import { OwlGlow } from './OwlGlow';
 import { OwlName } from './OwlName';
 import { computeSceneryLayout } from './sceneryLayout';
 import { StarGarland } from './StarGarland';
-import { useOwlChoir } from './useOwlChoir';
+import { useOwlVoices } from './useOwlVoices';
 
 export function HarmonyPlayArea(): ReactNode {
   const { t } = useTranslation();
   const frame = useSceneFrame();
   const { owls, branch, companion, cue } = useMemo(() => computeHarmonyLayout(frame), [frame]);
   const { moon } = useMemo(() => computeSceneryLayout(frame), [frame]);
-  const { recentGroup, pointerHandlers, playNote, getVoiceId } = useOwlChoir(owls);
-  const singers = owls.filter(({ note }) => getVoiceId(note) !== undefined);
+  const { recentGroup, pointerHandlers, playNote, getVoiceId } = useOwlVoices(owls);
+  const singingOwls = owls.filter(({ note }) => getVoiceId(note) !== undefined);
 
   useHintGesture(() =>
     owls
@@ -38,7 +38,7 @@ export function HarmonyPlayArea(): ReactNode {
     <TouchSurface {...pointerHandlers}>
       <Moon bounds={moon} isAwake={recentGroup !== 'solo'} />
       {owls.map((owl) => (
-        <OwlGlow key={owl.note} owlBounds={owl.art} isSinging={singers.includes(owl)} />
+        <OwlGlow key={owl.note} owlBounds={owl.art} isSinging={singingOwls.includes(owl)} />
       ))}
       <Sprite
         asset={frame.isPortrait ? harmonySprites.climbingBranch : harmonySprites.levelBranch}
@@ -54,20 +54,20 @@ export function HarmonyPlayArea(): ReactNode {
             note={owl.note}
             bounds={owl.art}
             voiceId={getVoiceId(owl.note)}
-            isInFront={!frame.isPortrait && singers.includes(owl)}
+            isInFront={!frame.isPortrait && singingOwls.includes(owl)}
           />
         ))}
       </View>
-      {singers.slice(1).map((owl, index) => (
+      {singingOwls.slice(1).map((owl, index) => (
         <StarGarland
           key={owl.note}
-          lowerOwl={singers[index]}
+          lowerOwl={singingOwls[index]}
           higherOwl={owl}
           scale={frame.controlScale}
         />
       ))}
       {owls.map((owl) => (
-        <OwlName key={owl.note} owl={owl} isSinging={singers.includes(owl)} />
+        <OwlName key={owl.note} owl={owl} isSinging={singingOwls.includes(owl)} />
       ))}
       {owls.map(({ note, bounds }) => (
         <TouchTarget

@@ -2,7 +2,7 @@ import { harmonySprites } from '../../assets/images/harmony';
 import { NOTES } from '../../music/notes';
 import type { GameDefinition } from '../gameDefinition';
 import { HarmonyBackdrop } from './HarmonyBackdrop';
-import { HARMONY_CONTRASTS } from './harmonyContrasts';
+import { harmonyContrasts } from './harmonyContrasts';
 import { computeHarmonyLayout } from './harmonyLayout';
 import { HarmonyPlayArea } from './HarmonyPlayArea';
 import { getHootKey } from './harmonyRules';
@@ -20,7 +20,7 @@ export const harmonyGame: GameDefinition = {
   PlayArea: HarmonyPlayArea,
   getCaptionArea: (frame) => computeHarmonyLayout(frame).captionArea,
   exercise: {
-    ...HARMONY_CONTRASTS,
+    ...harmonyContrasts,
     soundKeys: HOOT_KEYS,
     questions: [{ line: 'narr_question_together', answer: 'more', cue: harmonySprites.trio }],
     cover: harmonySprites.bush,

@@ -2,9 +2,9 @@ import { mixAtIntervals } from '../../../scripts/audio/dsp/signal';
 import { readWavSound } from '../../../scripts/audio/soundFiles';
 import type { ExerciseSound } from '../../exercises/exerciseDefinition';
 import { CHORDS } from '../../music/chords';
-import { HARMONY_CONTRASTS } from './harmonyContrasts';
+import { harmonyContrasts } from './harmonyContrasts';
 
-const { createPair } = HARMONY_CONTRASTS;
+const { createPair } = harmonyContrasts;
 
 /** Mixes the committed files as the exercise plays them. */
 function measureEnergyDb({ keys, volume }: ExerciseSound): number {
@@ -13,7 +13,7 @@ function measureEnergyDb({ keys, volume }: ExerciseSound): number {
 }
 
 // The chord is the only random choice, so these cases cover every pair.
-describe.each(CHORDS)('HARMONY_CONTRASTS on the %s chord', (chord) => {
+describe.each(CHORDS)('harmonyContrasts on the %s chord', (chord) => {
   const random = () => CHORDS.indexOf(chord) / CHORDS.length;
 
   it('starts with one owl against three', () => {

@@ -8,14 +8,14 @@ import { getHootKey } from './harmonyRules';
 const GROUP_SIZES = [3, 2];
 
 /** A group's lower notes have more bass than its top note. This gain keeps the group no louder. */
-const GROUP_TRIM = 0.87;
+const GROUP_GAIN = 0.87;
 
 /** The powers of different notes add up, so a gain of 1 / √n keeps the loudness of one owl. */
 function createGroupSound(notes: readonly Note[]): ExerciseSound {
-  return { keys: notes.map(getHootKey), volume: GROUP_TRIM / Math.sqrt(notes.length) };
+  return { keys: notes.map(getHootKey), volume: GROUP_GAIN / Math.sqrt(notes.length) };
 }
 
-export const HARMONY_CONTRASTS: ExerciseContrasts = {
+export const harmonyContrasts: ExerciseContrasts = {
   levelCount: GROUP_SIZES.length,
   createPair(level, random) {
     const voicing = CHORD_VOICINGS[pickRandomItem(CHORDS, random)];

@@ -1,5 +1,10 @@
 import { TOUCH_TOLERANCE } from '../../layout/touchTargets';
-import { classifyGroup, countHeldSingers, findTouchedOwl, GLIDE_HYSTERESIS } from './harmonyRules';
+import {
+  classifyGroup,
+  countHeldSingingOwls,
+  DRAG_HYSTERESIS,
+  findTouchedOwl,
+} from './harmonyRules';
 
 describe('classifyGroup', () => {
   it.each([
@@ -12,17 +17,17 @@ describe('classifyGroup', () => {
   });
 });
 
-describe('countHeldSingers', () => {
+describe('countHeldSingingOwls', () => {
   it('ignores an owl that still sounds after its finger has left', () => {
-    expect(countHeldSingers(['D4'], ['owl_C4', 'owl_D4'])).toBe(1);
+    expect(countHeldSingingOwls(['D4'], ['owl_C4', 'owl_D4'])).toBe(1);
   });
 
   it('ignores a silent owl under a resting finger', () => {
-    expect(countHeldSingers(['C4', 'D4'], ['owl_D4'])).toBe(1);
+    expect(countHeldSingingOwls(['C4', 'D4'], ['owl_D4'])).toBe(1);
   });
 
   it('counts an owl under two fingers once', () => {
-    expect(countHeldSingers(['C4', 'C4', 'E4'], ['owl_C4', 'owl_E4'])).toBe(2);
+    expect(countHeldSingingOwls(['C4', 'C4', 'E4'], ['owl_C4', 'owl_E4'])).toBe(2);
   });
 });
 
@@ -36,15 +41,15 @@ describe('findTouchedOwl', () => {
   });
 
   it('keeps the current owl while the finger trembles over the boundary', () => {
-    expect(findTouchedOwl(owls, { x: 100 + GLIDE_HYSTERESIS, y: 50 }, leftOwl)).toBe(leftOwl);
+    expect(findTouchedOwl(owls, { x: 100 + DRAG_HYSTERESIS, y: 50 }, leftOwl)).toBe(leftOwl);
   });
 
   it('changes owl once the finger is clearly past the boundary', () => {
-    expect(findTouchedOwl(owls, { x: 101 + GLIDE_HYSTERESIS, y: 50 }, leftOwl)).toBe(rightOwl);
+    expect(findTouchedOwl(owls, { x: 101 + DRAG_HYSTERESIS, y: 50 }, leftOwl)).toBe(rightOwl);
   });
 
   it('returns no owl once the finger has left the branch', () => {
-    const point = { x: 50, y: 101 + TOUCH_TOLERANCE + GLIDE_HYSTERESIS };
+    const point = { x: 50, y: 101 + TOUCH_TOLERANCE + DRAG_HYSTERESIS };
 
     expect(findTouchedOwl(owls, point, leftOwl)).toBeUndefined();
   });

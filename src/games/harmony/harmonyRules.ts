@@ -6,7 +6,7 @@ import type { Note } from '../../music/notes';
 export type OwlGroup = 'solo' | 'duet' | 'chord';
 
 /** How far past a boundary a finger must go to leave an owl, so that a tremor plays nothing. */
-export const GLIDE_HYSTERESIS = 8;
+export const DRAG_HYSTERESIS = 8;
 
 export function getHootKey(note: Note): SoundKey {
   return `owl_${note}`;
@@ -21,7 +21,7 @@ export function classifyGroup(owlCount: number): OwlGroup {
  * Counts the owls that both sound and are under a finger. Notes of a melody overlap too, but the
  * child did not mean them as a group.
  */
-export function countHeldSingers(
+export function countHeldSingingOwls(
   heldNotes: Iterable<Note>,
   soundingKeys: readonly SoundKey[],
 ): number {
@@ -39,6 +39,6 @@ export function findTouchedOwl<Owl extends { bounds: Rect }>(
   const nearestDistance = nearestOwl
     ? getDistanceToRect(point, nearestOwl.bounds)
     : TOUCH_TOLERANCE;
-  const hasLeft = getDistanceToRect(point, currentOwl.bounds) > nearestDistance + GLIDE_HYSTERESIS;
+  const hasLeft = getDistanceToRect(point, currentOwl.bounds) > nearestDistance + DRAG_HYSTERESIS;
   return hasLeft ? nearestOwl : currentOwl;
 }

@@ -1,20 +1,18 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
-  cancelAnimation,
-  Easing,
   interpolate,
-  ReduceMotion,
   useAnimatedStyle,
   useReducedMotion,
-  useSharedValue,
-  withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { createEssentialTiming } from '../../animation/essentialTiming';
+import { useOneShotProgress } from '../../animation/progressAnimations';
 import { memorySprites } from '../../assets/images/memory';
 import { sharedSprites } from '../../assets/images/shared';
 import { Sprite } from '../../components/Sprite';
 import { useSceneFrame } from '../../components/useSceneFrame';
+import { computeSpreadFraction } from '../../layout/computeSpreadFraction';
 import { getRectStyle } from '../../layout/geometry';
 import { CELEBRATION_DURATION_MS } from './MemorySession';
 
@@ -32,28 +30,19 @@ const PARTICLE_ASSETS = [
   bloomG4,
 ];
 const PARTICLE_WIDTH = 40;
+const PETAL_WIDTH_RATIO = 0.6;
 const SWAY_DISTANCE = 22;
 const SWAY_DEGREES = 35;
 const SWAY_COUNT = 2;
 // Fractions of the celebration's duration.
 const FADE_FRACTION = 0.08;
 const FALL_FRACTION = 0.55;
-/** Multiples of it spread evenly over 0 to 1. */
-const GOLDEN_RATIO_FRACTION = 0.618;
+
+const FALL_TIMING = createEssentialTiming(CELEBRATION_DURATION_MS);
 
 /** Flowers, petals and notes that fall. With reduced motion they only fade. */
 export function BlossomShower(): ReactNode {
-  const progress = useSharedValue(0);
-  useEffect(() => {
-    progress.set(
-      withTiming(1, {
-        duration: CELEBRATION_DURATION_MS,
-        easing: Easing.linear,
-        reduceMotion: ReduceMotion.Never,
-      }),
-    );
-    return () => cancelAnimation(progress);
-  }, [progress]);
+  const progress = useOneShotProgress(FALL_TIMING);
 
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [0, FADE_FRACTION, 1 - FADE_FRACTION, 1], [0, 1, 1, 0]),
@@ -78,9 +67,9 @@ function Particle({
   const { width: windowWidth, height: windowHeight, controlScale } = useSceneFrame();
   const isReducedMotion = useReducedMotion();
   const asset = PARTICLE_ASSETS[index % PARTICLE_ASSETS.length];
-  const width = PARTICLE_WIDTH * controlScale * (asset === petal ? 0.6 : 1);
+  const width = PARTICLE_WIDTH * controlScale * (asset === petal ? PETAL_WIDTH_RATIO : 1);
   const height = width / asset.aspectRatio;
-  const x = ((index * GOLDEN_RATIO_FRACTION) % 1) * (windowWidth - width);
+  const x = computeSpreadFraction(index) * (windowWidth - width);
   const order = index / PARTICLE_COUNT;
 
   const particleStyle = useAnimatedStyle(() => {

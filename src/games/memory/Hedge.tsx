@@ -1,22 +1,17 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { memorySprites } from '../../assets/images/memory';
+import { MirroredSprite } from '../../components/MirroredSprite';
 import { Sprite } from '../../components/Sprite';
 import { useSceneFrame } from '../../components/useSceneFrame';
-import { getRectStyle } from '../../layout/geometry';
 import { computeHedge } from './hedgeLayout';
 import type { MemoryLayout } from './memoryLayout';
 
 export const Hedge = memo(function Hedge({ layout }: { layout: MemoryLayout }): ReactNode {
   const frame = useSceneFrame();
-  return computeHedge(frame, layout).map(({ spriteName, bounds, isMirrored }, index) => (
-    <View
-      key={`${spriteName}-${index}`}
-      style={[getRectStyle(bounds), isMirrored && styles.mirrored]}
-    >
-      <Sprite asset={memorySprites[spriteName]} />
-    </View>
-  ));
+  return computeHedge(frame, layout).map(({ spriteName, bounds, isMirrored }, index) => {
+    const Item = isMirrored ? MirroredSprite : Sprite;
+    return (
+      <Item key={`${spriteName}-${index}`} asset={memorySprites[spriteName]} bounds={bounds} />
+    );
+  });
 });
-
-const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

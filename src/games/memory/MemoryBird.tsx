@@ -17,7 +17,7 @@ import { memorySprites } from '../../assets/images/memory';
 import { Bird } from '../../components/Bird/Bird';
 import { NoteLabel } from '../../components/NoteLabel';
 import { Sprite } from '../../components/Sprite';
-import { createCentredRect, getRectStyle } from '../../layout/geometry';
+import { createCentredRect, getLocalRect, getRectStyle } from '../../layout/geometry';
 import { PENTATONIC_NOTES, type PentatonicNote } from '../../music/notes';
 import type { BirdColour } from '../../profiles/childProfile';
 import type { BirdLayout } from './memoryLayout';
@@ -42,8 +42,8 @@ interface MemoryBirdProps {
   layout: BirdLayout;
   /** The bird sings each time this grows. */
   onsetCount: number;
-  /** The bird hops for joy for this long, starting when the value leaves 0. */
-  cheerDurationMs: number;
+  /** The bird hops for this long, starting when the value leaves 0. */
+  hopDurationMs: number;
 }
 
 /** Returns a value that rises to 1 at each onset. It shows the note, so reduced motion keeps it. */
@@ -81,17 +81,17 @@ function useHopPhase(durationMs: number, birdIndex: number): SharedValue<number>
 export const MemoryBird = memo(function MemoryBird({
   layout,
   onsetCount,
-  cheerDurationMs,
+  hopDurationMs,
 }: MemoryBirdProps): ReactNode {
   const { note, artBounds, isFacingLeft } = layout;
   const size = artBounds.width;
   const birdIndex = PENTATONIC_NOTES.indexOf(note);
   const motionScale = useReducedMotion() ? 0 : 1;
   const singAmount = useSingAmount(onsetCount);
-  const hopPhase = useHopPhase(cheerDurationMs, birdIndex);
+  const hopPhase = useHopPhase(hopDurationMs, birdIndex);
   const hopAmount = useDerivedValue(() => Math.abs(Math.sin(Math.PI * hopPhase.get())));
   const wingLift = useDerivedValue(() => motionScale * Math.max(singAmount.get(), hopAmount.get()));
-  const smileAmount = useDerivedValue(() => (cheerDurationMs > 0 ? 1 : singAmount.get()));
+  const smileAmount = useDerivedValue(() => (hopDurationMs > 0 ? 1 : singAmount.get()));
 
   const glowStyle = useAnimatedStyle(() => ({ opacity: singAmount.get() }));
   const labelStyle = useAnimatedStyle(() => ({ opacity: singAmount.get() }));
@@ -116,7 +116,7 @@ export const MemoryBird = memo(function MemoryBird({
       <Animated.View style={[styles.bird, birdStyle]}>
         <Bird
           colour={BIRD_COLOURS_BY_NOTE[note]}
-          bounds={{ ...artBounds, x: 0, y: 0 }}
+          bounds={getLocalRect(artBounds)}
           characterIndex={birdIndex}
           singAmount={singAmount}
           smileAmount={smileAmount}

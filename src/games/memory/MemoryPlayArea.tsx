@@ -25,14 +25,14 @@ import { Rainbow } from './Rainbow';
 import { SequenceFlowers } from './SequenceFlowers';
 import { useMemorySession } from './useMemorySession';
 
-const SUCCESS_CHEER_DURATION_MS = 1400;
+const SUCCESS_HOP_DURATION_MS = 1400;
 /** Enough to show the gesture without giving a long sequence away. */
 const HINT_NOTE_COUNT = 2;
-const VEIL_OPACITY = 0.32;
+const SCRIM_OPACITY = 0.32;
 
-function getCheerDurationMs(sequence: MemorySequence): number {
+function getHopDurationMs(sequence: MemorySequence): number {
   if (isGameWon(sequence)) return CELEBRATION_DURATION_MS;
-  return sequence.phase === 'completed' ? SUCCESS_CHEER_DURATION_MS : 0;
+  return sequence.phase === 'completed' ? SUCCESS_HOP_DURATION_MS : 0;
 }
 
 export function MemoryPlayArea(): ReactNode {
@@ -48,9 +48,9 @@ export function MemoryPlayArea(): ReactNode {
   );
 
   // The scenery pales while the child has to listen.
-  const isVeiled = isInputLocked && sequence.phase !== 'completed';
-  const veilStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isVeiled ? VEIL_OPACITY : 0, FADE_TIMING),
+  const isScrimVisible = isInputLocked && sequence.phase !== 'completed';
+  const scrimStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isScrimVisible ? SCRIM_OPACITY : 0, FADE_TIMING),
   }));
 
   const handlePointerDown = (pointer: Point): void => {
@@ -62,7 +62,7 @@ export function MemoryPlayArea(): ReactNode {
     <TouchSurface onPointerDown={handlePointerDown}>
       <Rainbow isVisible={isGameWon(sequence)} />
       <Hedge layout={layout} />
-      <Animated.View style={[styles.veil, veilStyle]} />
+      <Animated.View style={[styles.scrim, scrimStyle]} />
       {isGameWon(sequence) && <BlossomShower />}
       <Sprite asset={sharedSprites.shadow} bounds={layout.companionShadow} />
       <CompanionBird bounds={layout.companion} />
@@ -73,7 +73,7 @@ export function MemoryPlayArea(): ReactNode {
           key={bird.note}
           layout={bird}
           onsetCount={onsetCounts[bird.note]}
-          cheerDurationMs={getCheerDurationMs(sequence)}
+          hopDurationMs={getHopDurationMs(sequence)}
         />
       ))}
       {layout.birds.map(({ note, bounds }) => (
@@ -91,5 +91,5 @@ export function MemoryPlayArea(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  veil: { ...StyleSheet.absoluteFill, backgroundColor: COLOURS.paper, pointerEvents: 'none' },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: COLOURS.paper, pointerEvents: 'none' },
 });

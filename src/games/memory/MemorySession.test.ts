@@ -28,20 +28,28 @@ function createSession({ isNarrationOn = true } = {}) {
   }
 
   /** Returns the notes that the birds sing from now until the child's turn. */
-  function listenUntilTurn(): string[] {
+  function collectKeysUntilTurn(): string[] {
     const previousCount = engine.getVoices('bird_').length;
     advanceUntil(() => session.getState().sequence.phase === 'playing');
     return engine.getPlayedKeys('bird_').slice(previousCount);
   }
 
   function repeatSequence(): void {
-    listenUntilTurn();
+    collectKeysUntilTurn();
     session.getState().sequence.notes.forEach(session.tapBird);
   }
 
   narrator.speak('narr_bird_intro');
   session.start();
-  return { session, engine, narrator, recordLength, advanceUntil, listenUntilTurn, repeatSequence };
+  return {
+    session,
+    engine,
+    narrator,
+    recordLength,
+    advanceUntil,
+    collectKeysUntilTurn,
+    repeatSequence,
+  };
 }
 
 describe('playback', () => {
@@ -52,7 +60,7 @@ describe('playback', () => {
   });
 
   it('plays with narration off', () => {
-    expect(createSession({ isNarrationOn: false }).listenUntilTurn()).toEqual(FIRST_KEYS);
+    expect(createSession({ isNarrationOn: false }).collectKeysUntilTurn()).toEqual(FIRST_KEYS);
   });
 
   it('lets a note end before the next one starts', () => {
@@ -70,9 +78,9 @@ describe('playback', () => {
   });
 
   it('reaches the turn when a note fails', () => {
-    const { engine, listenUntilTurn } = createSession();
+    const { engine, collectKeysUntilTurn } = createSession();
     engine.failingKeys.add('bird_C4');
-    expect(listenUntilTurn()).toEqual(['bird_D4']);
+    expect(collectKeysUntilTurn()).toEqual(['bird_D4']);
   });
 
   it('plays nothing after stop', () => {
@@ -100,9 +108,9 @@ describe('input', () => {
   });
 
   it('leads to a longer sequence when it is correct', () => {
-    const { repeatSequence, listenUntilTurn } = createSession();
+    const { repeatSequence, collectKeysUntilTurn } = createSession();
     repeatSequence();
-    expect(listenUntilTurn()).toEqual([...FIRST_KEYS, 'bird_C4']);
+    expect(collectKeysUntilTurn()).toEqual([...FIRST_KEYS, 'bird_C4']);
   });
 
   it('records the length at the last tap', () => {
@@ -112,17 +120,17 @@ describe('input', () => {
   });
 
   it('leads to « Écoute encore » and the same sequence when it is wrong', () => {
-    const { session, engine, listenUntilTurn } = createSession();
-    listenUntilTurn();
+    const { session, engine, collectKeysUntilTurn } = createSession();
+    collectKeysUntilTurn();
     session.tapBird('A4');
-    expect(listenUntilTurn()).toEqual(FIRST_KEYS);
+    expect(collectKeysUntilTurn()).toEqual(FIRST_KEYS);
     expect(engine.getPlayedKeys()).toContain('narr_bird_listen_again');
   });
 
   it('leads to a celebration and two notes after length 8', () => {
-    const { engine, repeatSequence, listenUntilTurn } = createSession();
+    const { engine, repeatSequence, collectKeysUntilTurn } = createSession();
     for (let length = 2; length <= 8; length++) repeatSequence();
-    expect(listenUntilTurn()).toHaveLength(2);
+    expect(collectKeysUntilTurn()).toHaveLength(2);
     expect(engine.getPlayedKeys('sfx_celebration')).toHaveLength(1);
   });
 });
@@ -132,8 +140,8 @@ describe('idle replay', () => {
     [IDLE_REPLAY_DELAY_MS - 1, 'playing'],
     [IDLE_REPLAY_DELAY_MS, 'replaying'],
   ])('after %d ms the phase is %s', (idleMs, expectedPhase) => {
-    const { session, listenUntilTurn } = createSession();
-    listenUntilTurn();
+    const { session, collectKeysUntilTurn } = createSession();
+    collectKeysUntilTurn();
     jest.advanceTimersByTime(idleMs);
     expect(session.getState().sequence.phase).toBe(expectedPhase);
   });
@@ -145,8 +153,8 @@ describe('idle replay', () => {
   });
 
   it('counts from the last tap', () => {
-    const { session, listenUntilTurn } = createSession();
-    listenUntilTurn();
+    const { session, collectKeysUntilTurn } = createSession();
+    collectKeysUntilTurn();
     jest.advanceTimersByTime(IDLE_REPLAY_DELAY_MS - 1);
     session.tapBird('C4');
     jest.advanceTimersByTime(IDLE_REPLAY_DELAY_MS - 1);

@@ -1,6 +1,7 @@
 import type { SoundKey } from '../../audio/soundManifest';
 import type { NarrationKey, Narrator } from '../../guidance/narrator';
 import type { PentatonicNote } from '../../music/notes';
+import type { Random } from '../../random';
 import {
   applyInput,
   createNextSequence,
@@ -47,7 +48,7 @@ export interface MemorySessionOptions {
   narrator: Pick<Narrator, 'speak' | 'waitForSilence'>;
   playSound(key: SoundKey): void;
   recordLength(length: number): void;
-  random(): number;
+  random: Random;
 }
 
 /** Runs the rounds. It advances on timers alone, so a failed or paused sound never blocks it. */

@@ -1,4 +1,4 @@
-import { fitRectOver } from '../../layout/fitRect';
+import { ANCHORS, fitRectOver } from '../../layout/fitRect';
 import type { Point, Rect, Size } from '../../layout/geometry';
 import type { SceneFrame } from '../../layout/sceneFrame';
 import type { BirdLayout, MemoryLayout } from './memoryLayout';
@@ -130,6 +130,6 @@ export function computeHedge(frame: SceneFrame, { birds, lawnArea }: MemoryLayou
       ? computeZigzagCanopies(width, birds[birds.length - 2])
       : computeRowCanopies(width, birds[0])),
     ...(isPortrait ? computeZigzagHedge(birds, width) : computeRowHedge(birds)),
-    { spriteName: 'lawn', bounds: fitRectOver(lawn, LAWN_ASPECT_RATIO, { x: 0.5, y: 0 }) },
+    { spriteName: 'lawn', bounds: fitRectOver(lawn, LAWN_ASPECT_RATIO, ANCHORS.top) },
   ];
 }

@@ -1,4 +1,4 @@
-import { clamp, createCentredRect, type Rect } from '../../layout/geometry';
+import { clamp, createCentredRect, createStandingRect, type Rect } from '../../layout/geometry';
 import type { SceneFrame } from '../../layout/sceneFrame';
 import { PENTATONIC_NOTES, type PentatonicNote } from '../../music/notes';
 import { MAX_LENGTH } from './memoryRules';
@@ -29,7 +29,7 @@ type LawnAreas = Pick<MemoryLayout, 'companion' | 'flowerArea'>;
 
 const LAWN_HEIGHT = { shortSideRatio: 0.19, minimum: 70, maximum: 136 };
 const FLOWER_ASPECT_RATIO = 100 / 140;
-const FLOWER_WIDTH_TO_PITCH = 1.06;
+const FLOWER_WIDTH_PER_SPACING = 1.06;
 const SPEECH_BUBBLE_ASPECT_RATIO = 120 / 110;
 /** Each bird is this much smaller than the one below it. */
 const SIZE_STEP = 0.035;
@@ -45,12 +45,8 @@ const LAST_INDEX = PENTATONIC_NOTES.length - 1;
 
 function createBird(index: number, bounds: Rect, isFacingLeft: boolean): BirdLayout {
   const size = bounds.width * (1 - SIZE_STEP * index);
-  const artBounds = {
-    x: bounds.x + (bounds.width - size) / 2,
-    y: bounds.y + bounds.height - size,
-    width: size,
-    height: size,
-  };
+  const feet = { x: bounds.x + bounds.width / 2, y: bounds.y + bounds.height };
+  const artBounds = createStandingRect(feet, size);
   return { note: PENTATONIC_NOTES[index], bounds, artBounds, isFacingLeft };
 }
 
@@ -81,11 +77,11 @@ function computeZigzag(area: Rect): BirdLayout[] {
 }
 
 function computeFlowers(area: Rect): Rect[] {
-  const pitch = area.width / MAX_LENGTH;
-  const width = Math.min(pitch * FLOWER_WIDTH_TO_PITCH, area.height * FLOWER_ASPECT_RATIO);
+  const spacing = area.width / MAX_LENGTH;
+  const width = Math.min(spacing * FLOWER_WIDTH_PER_SPACING, area.height * FLOWER_ASPECT_RATIO);
   const height = width / FLOWER_ASPECT_RATIO;
   return Array.from({ length: MAX_LENGTH }, (_, index) => ({
-    x: area.x + pitch * (index + 0.5) - width / 2,
+    x: area.x + spacing * (index + 0.5) - width / 2,
     y: area.y + area.height - height,
     width,
     height,

@@ -1,4 +1,5 @@
 import { PENTATONIC_NOTES, type PentatonicNote } from '../../music/notes';
+import { pickRandomItem, type Random } from '../../random';
 
 const START_LENGTH = 2;
 export const MAX_LENGTH = 8;
@@ -17,24 +18,15 @@ export interface MemorySequence {
   phase: MemoryPhase;
 }
 
-function pickNote(random: () => number, candidates: readonly PentatonicNote[]): PentatonicNote {
-  return candidates[Math.floor(random() * candidates.length)];
-}
-
 /** The first two notes differ, and no note comes three times in a row. */
-function appendNote(notes: readonly PentatonicNote[], random: () => number): PentatonicNote[] {
+function appendNote(notes: readonly PentatonicNote[], random: Random): PentatonicNote[] {
   const isRunTooLong = (note: PentatonicNote): boolean =>
     notes.length > 0 && notes.slice(-2).every((previousNote) => previousNote === note);
-  return [
-    ...notes,
-    pickNote(
-      random,
-      PENTATONIC_NOTES.filter((note) => !isRunTooLong(note)),
-    ),
-  ];
+  const candidates = PENTATONIC_NOTES.filter((note) => !isRunTooLong(note));
+  return [...notes, pickRandomItem(candidates, random)];
 }
 
-export function createSequence(random: () => number): MemorySequence {
+export function createSequence(random: Random): MemorySequence {
   let notes: PentatonicNote[] = [];
   while (notes.length < START_LENGTH) notes = appendNote(notes, random);
   return { notes, inputIndex: 0, phase: 'listening' };
@@ -45,7 +37,7 @@ export function isGameWon({ notes, phase }: MemorySequence): boolean {
 }
 
 /** Returns the sequence that follows a completed one: a note longer, or new after the longest. */
-export function createNextSequence(sequence: MemorySequence, random: () => number): MemorySequence {
+export function createNextSequence(sequence: MemorySequence, random: Random): MemorySequence {
   if (isGameWon(sequence)) return createSequence(random);
   return { notes: appendNote(sequence.notes, random), inputIndex: 0, phase: 'listening' };
 }

@@ -1,6 +1,5 @@
-import { FakeAudioEngine } from '../../../test/FakeAudioEngine';
+import { openSoundPlayer } from '../../../test/openSoundPlayer';
 import { WINDOW_SIZES } from '../../../test/windowSizes';
-import { createSoundScope } from '../../audio/soundScope';
 import { getCentre } from '../../layout/geometry';
 import { computeSceneFrame } from '../../layout/sceneFrame';
 import type { Pointer } from '../../touch/pointerTracker';
@@ -11,9 +10,7 @@ const [windowSize] = WINDOW_SIZES;
 const layout = computePitchLayout(computeSceneFrame(windowSize, windowSize.insets));
 
 function createGame() {
-  const audioEngine = new FakeAudioEngine();
-  const soundPlayer = createSoundScope(audioEngine, [], 1);
-  soundPlayer.open();
+  const { engine: audioEngine, soundPlayer } = openSoundPlayer();
   const concepts: PitchConcept[] = [];
   const controller = new PitchController({
     soundPlayer,

@@ -91,7 +91,10 @@ describe('SpiderModel', () => {
 });
 
 describe('any drag', () => {
-  const move = fc.record({ position: fc.double({ min: 0, max: 7, noNaN: true }), ms: fc.nat(150) });
+  const move = fc.record({
+    position: fc.double({ min: 0, max: 7, noNaN: true }),
+    delayMs: fc.nat(150),
+  });
 
   function assertForEveryDrag(
     check: (result: ReturnType<typeof createSpider>, endPosition: number) => void,
@@ -99,9 +102,9 @@ describe('any drag', () => {
     const property = fc.property(fc.array(move, { minLength: 1, maxLength: 20 }), (moves) => {
       const result = createSpider(0);
       result.spider.soundCurrentStep();
-      for (const { position, ms } of moves) {
+      for (const { position, delayMs } of moves) {
         result.spider.climbTo(position);
-        jest.advanceTimersByTime(ms);
+        jest.advanceTimersByTime(delayMs);
       }
       jest.runAllTimers();
       check(result, moves[moves.length - 1].position);
@@ -111,7 +114,9 @@ describe('any drag', () => {
 
   it('skips no step', () => {
     assertForEveryDrag(({ playedSteps }) => {
-      expect(listDifferences(playedSteps).filter((leap) => Math.abs(leap) !== 1)).toEqual([]);
+      expect(
+        listDifferences(playedSteps).filter((difference) => Math.abs(difference) !== 1),
+      ).toEqual([]);
     });
   });
 

@@ -16,8 +16,11 @@ import { SILK_COLOUR } from './pitchArt';
 import { getStepCentre, getStepY, type PitchLayout } from './pitchLayout';
 import { TOP_STEP } from './pitchSteps';
 
-const QUIVER_CYCLE_COUNT = 7;
-const QUIVER_AMPLITUDE = 4;
+const VIBRATION_CYCLE_COUNT = 7;
+const VIBRATION_AMPLITUDE = 4;
+/** Fractions of a note's progress. */
+const ENVELOPE_FADE_KEYFRAMES = [0.5, 0.9];
+const ENVELOPE_FINAL_SCALE = 0.2;
 /** The blur of a vibrating string: two nested pairs of arcs, in a 100 × 1000 view box. */
 const VIBRATION_PATH = 'M50 0Q140 500 50 1000Q-40 500 50 0M50 0Q100 500 50 1000Q0 500 50 0';
 
@@ -42,21 +45,21 @@ export function SpiderThread({
   const height = end.y - threadAnchorY;
   const silkWidth = Math.max(2, spiderSize * 0.014);
   const dewdropSize = Math.min((threadLength / TOP_STEP) * 0.8, spiderSize * 0.2);
-  const quiverAmplitude = useReducedMotion() ? 0 : QUIVER_AMPLITUDE;
+  const vibrationAmplitude = useReducedMotion() ? 0 : VIBRATION_AMPLITUDE;
 
-  const quiverStyle = useAnimatedStyle(() => {
+  const vibrationStyle = useAnimatedStyle(() => {
     const progress = noteProgress.get();
-    const swing = Math.sin(2 * Math.PI * QUIVER_CYCLE_COUNT * progress) * (1 - progress) ** 2;
-    return { transform: [{ rotate: `${(quiverAmplitude * swing) / height}rad` }] };
+    const swing = Math.sin(2 * Math.PI * VIBRATION_CYCLE_COUNT * progress) * (1 - progress) ** 2;
+    return { transform: [{ rotate: `${(vibrationAmplitude * swing) / height}rad` }] };
   });
   const envelopeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(noteProgress.get(), [0.5, 0.9], [1, 0], 'clamp'),
-    transform: [{ scaleX: interpolate(noteProgress.get(), [0, 1], [1, 0.2]) }],
+    opacity: interpolate(noteProgress.get(), ENVELOPE_FADE_KEYFRAMES, [1, 0], 'clamp'),
+    transform: [{ scaleX: interpolate(noteProgress.get(), [0, 1], [1, ENVELOPE_FINAL_SCALE]) }],
   }));
 
   const bounds = { x: end.x - width / 2, y: threadAnchorY, width, height };
   return (
-    <Animated.View aria-hidden style={[styles.thread, getRectStyle(bounds), quiverStyle]}>
+    <Animated.View aria-hidden style={[styles.thread, getRectStyle(bounds), vibrationStyle]}>
       <Animated.View style={[StyleSheet.absoluteFill, envelopeStyle]}>
         <Svg width={width} height={height} viewBox="0 0 100 1000" preserveAspectRatio="none">
           <Path

@@ -14,6 +14,9 @@ import { CHORD_EMBLEMS } from './pitchArt';
 import { WebRings } from './WebRings';
 
 const EMBLEM_SIZE_RATIO = 0.17;
+/** Fractions of the ripple's progress. */
+const PULSE_KEYFRAMES = [0, 0.06, 0.3];
+const PULSE_SCALES = [1, 1.3, 1];
 
 interface SpiderWebProps {
   bounds: Rect;
@@ -28,7 +31,7 @@ export function SpiderWeb({ bounds, selectedChord, rippleProgress }: SpiderWebPr
   const hub = { x: bounds.width / 2, y: bounds.height / 2 };
   const emblemBounds = createCentredRect(hub, bounds.width * EMBLEM_SIZE_RATIO);
   const emblemStyle = useAnimatedStyle(() => {
-    const scale = interpolate(rippleProgress.get(), [0, 0.06, 0.3], [1, 1.3, 1], 'clamp');
+    const scale = interpolate(rippleProgress.get(), PULSE_KEYFRAMES, PULSE_SCALES, 'clamp');
     return { transform: [{ scale: isReducedMotion ? 1 : scale }] };
   });
 

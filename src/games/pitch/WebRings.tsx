@@ -20,8 +20,8 @@ const BANDS = [
 
 /** Fractions of the ripple's progress. */
 const BAND_DELAY = 0.08;
-const SWELL_KEYFRAMES = [0, 0.1, 0.24, 0.38, 0.52];
-const SWELL_SCALES = [1, 1.1, 0.96, 1.03, 1];
+const RIPPLE_KEYFRAMES = [0, 0.1, 0.24, 0.38, 0.52];
+const RIPPLE_SCALES = [1, 1.1, 0.96, 1.03, 1];
 /** The dew appears with no fade, so that repeated taps keep it lit instead of flashing it. */
 const DEW_FADE_KEYFRAMES = [0.75, 1];
 
@@ -46,8 +46,13 @@ function listDewdropBounds(bandIndex: number, { width, height }: Size): Rect[] {
 export function WebRings({ bandIndex, note, webSize, rippleProgress }: WebRingsProps): ReactNode {
   const isReducedMotion = useReducedMotion();
   const delay = bandIndex * BAND_DELAY;
-  const swellStyle = useAnimatedStyle(() => {
-    const scale = interpolate(rippleProgress.get() - delay, SWELL_KEYFRAMES, SWELL_SCALES, 'clamp');
+  const rippleStyle = useAnimatedStyle(() => {
+    const scale = interpolate(
+      rippleProgress.get() - delay,
+      RIPPLE_KEYFRAMES,
+      RIPPLE_SCALES,
+      'clamp',
+    );
     return { transform: [{ scale: isReducedMotion ? 1 : scale }] };
   });
   const dewStyle = useAnimatedStyle(() => ({
@@ -55,7 +60,7 @@ export function WebRings({ bandIndex, note, webSize, rippleProgress }: WebRingsP
   }));
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, swellStyle]}>
+    <Animated.View style={[StyleSheet.absoluteFill, rippleStyle]}>
       <Sprite asset={BANDS[bandIndex].sprite} />
       <Animated.View style={[StyleSheet.absoluteFill, dewStyle]}>
         {listDewdropBounds(bandIndex, webSize).map((bounds, index) => (

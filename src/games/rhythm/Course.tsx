@@ -2,10 +2,10 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { rhythmSprites } from '../../assets/images/rhythm';
 import type { SpriteAsset } from '../../assets/spriteAsset';
+import { MirroredSprite } from '../../components/MirroredSprite';
 import { Sprite } from '../../components/Sprite';
 import { getRectStyle } from '../../layout/geometry';
 import { computeCourseLine, type CourseLine } from './courseLayout';
-import { MirroredSprite } from './MirroredSprite';
 import type { LaneLayout } from './rhythmLayout';
 
 /** Hides the seam between a track's two halves. */

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
-  withTiming,
   type DerivedValue,
 } from 'react-native-reanimated';
-import { FADE_TIMING } from '../../animation/fadeTiming';
+import { useFadeAmount } from '../../animation/fadeAnimations';
 import { useBlink } from '../../animation/idleAnimations';
 import { sharedSprites } from '../../assets/images/shared';
 import type { SpriteAsset } from '../../assets/spriteAsset';
@@ -14,6 +13,7 @@ import { Breathing } from '../../components/Breathing';
 import { PoseLayer } from '../../components/PoseLayer';
 import { Sprite } from '../../components/Sprite';
 import { createCentredRect, getRectStyle, type Point } from '../../layout/geometry';
+import { getTransformOrigin } from '../../layout/getTransformOrigin';
 import { NOTE_VALUES, type NoteValue } from '../../music/noteValues';
 import { computePosture, getHareDrawingBounds, HARE_DRAWING } from './hareDrawing';
 import { computeLift, type HarePose, type Hop } from './hopRules';
@@ -41,7 +41,7 @@ export function Hare({ noteValue, hop, forepaws, scale, isMuted = false }: HareP
   const blink = useBlink(characterIndex);
   const pose = useDerivedValue(() => hop.get().pose);
   const posture = useDerivedValue(() => computePosture(noteValue, hop.get()));
-  const muteProgress = useDerivedValue(() => withTiming(isMuted ? 1 : 0, FADE_TIMING));
+  const muteProgress = useFadeAmount(isMuted);
   const eyelidOpacity = useDerivedValue(() => (isMuted ? 1 : blink.get()));
 
   const shadowStyle = useAnimatedStyle(() => ({
@@ -100,18 +100,11 @@ function Body({ asset, pose, currentPose }: BodyProps): ReactNode {
   return <PoseLayer asset={asset} opacity={opacity} />;
 }
 
-/** The array form, because React Native's parser of the string form rejects decimals. */
-function getTransformOrigin({ x, y }: Point): [string, string, number] {
-  const { viewBox } = HARE_DRAWING;
-  return [
-    `${((x - viewBox.x) / viewBox.width) * 100}%`,
-    `${((y - viewBox.y) / viewBox.height) * 100}%`,
-    0,
-  ];
-}
-
 const styles = StyleSheet.create({
   hare: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  body: { transformOrigin: getTransformOrigin(HARE_DRAWING.neck) },
-  ears: { ...StyleSheet.absoluteFill, transformOrigin: getTransformOrigin(HARE_DRAWING.earBase) },
+  body: { transformOrigin: getTransformOrigin(HARE_DRAWING.neck, HARE_DRAWING.viewBox) },
+  ears: {
+    ...StyleSheet.absoluteFill,
+    transformOrigin: getTransformOrigin(HARE_DRAWING.earBase, HARE_DRAWING.viewBox),
+  },
 });

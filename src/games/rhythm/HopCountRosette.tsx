@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sprite } from '../../components/Sprite';
 import { Text } from '../../ui/Text';
+import { GrowingView } from './GrowingView';
 import { getHopCount } from './hopRules';
 import { getLaneSprite } from './laneSprites';
-import { Reveal } from './Reveal';
 import type { LaneLayout } from './rhythmLayout';
 
 /** Relative to the track's height. */
@@ -31,7 +31,7 @@ export function HopCountRosette({ lane, isVisible }: HopCountRosetteProps): Reac
   const fontSize = width * FONT_SIZE_RATIO;
 
   return (
-    <Reveal bounds={{ x, y, width, height }} isVisible={isVisible}>
+    <GrowingView bounds={{ x, y, width, height }} isVisible={isVisible}>
       <Sprite asset={asset} />
       <Text
         testID={`hop-count-${noteValue}`}
@@ -42,6 +42,6 @@ export function HopCountRosette({ lane, isVisible }: HopCountRosetteProps): Reac
       >
         {hopCount}
       </Text>
-    </Reveal>
+    </GrowingView>
   );
 }

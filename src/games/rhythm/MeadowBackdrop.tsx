@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { rhythmSprites } from '../../assets/images/rhythm';
 import type { SpriteAsset } from '../../assets/spriteAsset';
+import { MirroredSprite } from '../../components/MirroredSprite';
 import { Sprite } from '../../components/Sprite';
 import { useSceneFrame } from '../../components/useSceneFrame';
-import { fitRectOver } from '../../layout/fitRect';
+import { ANCHORS, fitRectOver } from '../../layout/fitRect';
 import type { Rect } from '../../layout/geometry';
 import { getLaneSprite } from './laneSprites';
-import { MirroredSprite } from './MirroredSprite';
 import { computeRhythmLayout, type LaneLayout } from './rhythmLayout';
 
 /** The meadow's wavy top edge overlaps the sky by this fraction of the window's short side. */
@@ -31,11 +31,8 @@ export function MeadowBackdrop(): ReactNode {
 
   return (
     <>
-      <Sprite asset={sky} bounds={fitRectOver(skyArea, sky.aspectRatio, { x: 0.5, y: 1 })} />
-      <Sprite
-        asset={meadow}
-        bounds={fitRectOver(meadowArea, meadow.aspectRatio, { x: 0.5, y: 0 })}
-      />
+      <Sprite asset={sky} bounds={fitRectOver(skyArea, sky.aspectRatio, ANCHORS.bottom)} />
+      <Sprite asset={meadow} bounds={fitRectOver(meadowArea, meadow.aspectRatio, ANCHORS.top)} />
       <CornerPair asset={canopy} width={shortSide * 0.56} edge="top" />
       {lanes.map((lane, laneIndex) => (
         <Verge key={lane.noteValue} lane={lane} laneIndex={laneIndex} windowWidth={width} />

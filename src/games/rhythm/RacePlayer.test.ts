@@ -1,5 +1,4 @@
-import { FakeAudioEngine } from '../../../test/FakeAudioEngine';
-import { createSoundScope } from '../../audio/soundScope';
+import { openSoundPlayer } from '../../../test/openSoundPlayer';
 import { RACE_DURATION_MS } from '../../music/noteValues';
 import { START_LATENCY_MS } from './RaceClock';
 import { RACE_MIX_KEYS } from './raceMixes';
@@ -8,15 +7,13 @@ import { PREVIEW_DURATION_MS, RacePlayer } from './RacePlayer';
 const FINISH_TIME_MS = START_LATENCY_MS + RACE_DURATION_MS;
 
 function createPlayer() {
-  const engine = new FakeAudioEngine();
-  const scope = createSoundScope(engine, RACE_MIX_KEYS, 1);
-  scope.open();
+  const { engine, soundPlayer } = openSoundPlayer();
   const listener = { onPositionChange: jest.fn(), onFinish: jest.fn() };
   const getAudibleKeys = () =>
     engine.voices
       .filter(({ state, volume }) => state === 'playing' && volume > 0)
       .map(({ key }) => key);
-  return { engine, listener, getAudibleKeys, player: new RacePlayer(scope) };
+  return { engine, listener, getAudibleKeys, player: new RacePlayer(soundPlayer) };
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -7,11 +7,11 @@ import { Sprite } from '../../components/Sprite';
 import { TouchTarget } from '../../components/TouchTarget';
 import { fitRectInside } from '../../layout/fitRect';
 import { createCentredRect, getRectStyle, type Point, type Rect } from '../../layout/geometry';
+import { GrowingView } from './GrowingView';
 import { Hare } from './Hare';
 import { computePosture } from './hareDrawing';
 import type { Hop } from './hopRules';
 import { getLaneSprite } from './laneSprites';
-import { Reveal } from './Reveal';
 import type { LaneLayout } from './rhythmLayout';
 
 /** Relative to the forepaws, in user units of the hare's drawing. */
@@ -79,9 +79,9 @@ export function RacingHare({
       style={runStyle}
       onActivate={onToggle}
     >
-      <Reveal bounds={createSquare(GLOW, GLOW.size * hareScale)} isVisible={isHighlighted}>
+      <GrowingView bounds={createSquare(GLOW, GLOW.size * hareScale)} isVisible={isHighlighted}>
         <Sprite asset={rhythmSprites.glow} />
-      </Reveal>
+      </GrowingView>
       <Hare
         noteValue={noteValue}
         hop={visibleHop}
@@ -95,9 +95,9 @@ export function RacingHare({
         >
           <Sprite asset={note} />
         </Animated.View>
-        <Reveal bounds={badgeBounds} isVisible={isMuted}>
+        <GrowingView bounds={badgeBounds} isVisible={isMuted}>
           <Sprite asset={rhythmSprites.muteBadge} />
-        </Reveal>
+        </GrowingView>
       </Animated.View>
     </TouchTarget>
   );

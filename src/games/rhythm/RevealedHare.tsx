@@ -12,7 +12,7 @@ import { HARE_SIZE_RATIOS } from './hareDrawing';
 import { computeHop } from './hopRules';
 import { getLaneSprite } from './laneSprites';
 import { START_LATENCY_MS } from './RaceClock';
-import { getStepNoteValue, getStepSoundKey } from './stepContrasts';
+import { getStepNoteValue, getStepSoundKey } from './rhythmContrasts';
 import { useRunClock } from './useRunClock';
 
 /** The largest hare's scale, per point of the option's side. */

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { activate, advanceTime, renderGame } from '../../../test/renderApp';
+import { activate, advanceTime, OPENING_LINES_MS, renderGame } from '../../../test/renderApp';
 import { RACE_DURATION_MS } from '../../music/noteValues';
 import { MIN_STEP_DURATION_MS } from './explanation';
 
 const FINISH_TIME_MS = RACE_DURATION_MS + 100;
-const OPENING_LINES_MS = 7000;
 const NAMING_DELAY_MS = 1500;
 
 function startRace(): void {

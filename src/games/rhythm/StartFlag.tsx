@@ -1,20 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
-import { FADE_TIMING } from '../../animation/fadeTiming';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useFadeAmount } from '../../animation/fadeAnimations';
 import { useOscillation } from '../../animation/idleAnimations';
 import { rhythmSprites } from '../../assets/images/rhythm';
 import { Sprite } from '../../components/Sprite';
 import { TouchTarget } from '../../components/TouchTarget';
 import { createCentredRect, type Rect } from '../../layout/geometry';
 import { BEAT_DURATION_MS, RACE_DURATION_MS } from '../../music/noteValues';
-import { Reveal } from './Reveal';
+import { GrowingView } from './GrowingView';
 
 const WAVE_DURATION_MS = 900;
 const WAVE_SHRINKAGE = 0.07;
@@ -35,7 +30,7 @@ interface StartFlagProps {
 export function StartFlag({ bounds, raceTimeMs, isRunning, onStart }: StartFlagProps): ReactNode {
   const { t } = useTranslation();
   const wave = useOscillation(0, WAVE_DURATION_MS);
-  const lowering = useDerivedValue(() => withTiming(isRunning ? 1 : 0, FADE_TIMING));
+  const lowering = useFadeAmount(isRunning);
   const loweringDistance = bounds.height * LOWERING_RATIO;
 
   const glowBounds = createCentredRect(
@@ -65,9 +60,9 @@ export function StartFlag({ bounds, raceTimeMs, isRunning, onStart }: StartFlagP
       bounds={bounds}
       onActivate={onStart}
     >
-      <Reveal bounds={glowBounds} isVisible={!isRunning}>
+      <GrowingView bounds={glowBounds} isVisible={!isRunning}>
         <Sprite asset={rhythmSprites.glow} />
-      </Reveal>
+      </GrowingView>
       <Sprite asset={rhythmSprites.flagStand} />
       <Animated.View style={[styles.cloth, clothStyle]}>
         <Sprite asset={rhythmSprites.flagCloth} />

@@ -4,9 +4,9 @@ import type { GameDefinition } from '../gameDefinition';
 import { MeadowBackdrop } from './MeadowBackdrop';
 import { RACE_MIX_KEYS } from './raceMixes';
 import { RevealedHare } from './RevealedHare';
+import { getStepSoundKey, rhythmContrasts } from './rhythmContrasts';
 import { getRhythmCaptionArea } from './rhythmLayout';
 import { RhythmPlayArea } from './RhythmPlayArea';
-import { getStepSoundKey, stepContrasts } from './stepContrasts';
 
 export const rhythmGame: GameDefinition = {
   id: 'rhythm',
@@ -18,7 +18,7 @@ export const rhythmGame: GameDefinition = {
   PlayArea: RhythmPlayArea,
   getCaptionArea: getRhythmCaptionArea,
   exercise: {
-    ...stepContrasts,
+    ...rhythmContrasts,
     soundKeys: NOTE_VALUES.map(getStepSoundKey),
     questions: [
       { line: 'narr_question_quick_steps', answer: 'more', cue: rhythmSprites.quickStepsCue },

@@ -2,7 +2,7 @@ import type { Point, Rect } from '../../layout/geometry';
 import type { NoteValue } from '../../music/noteValues';
 import { computeLift, type Hop } from './hopRules';
 
-/** Positions in the user units of `scripts/art/drawings/rhythm/hare-*.svg`. */
+/** Positions in the user units of `scripts/art/drawings/rhythm/*Hare.svg`. */
 export const HARE_DRAWING = {
   viewBox: { x: -80, y: -80, width: 720, height: 650 },
   /** The point of the ground under the forepaws, which a lane positions. */
@@ -35,12 +35,12 @@ export function computePosture(noteValue: NoteValue, hop: Hop): Posture {
   'worklet';
   if (hop.pose === 'sit') return SITTING;
   if (hop.pose === 'crouch') return CROUCHING;
-  const interpolate = (name: keyof Posture): number =>
+  const interpolateField = (name: keyof Posture): number =>
     TAKE_OFF[name] + (LANDING[name] - TAKE_OFF[name]) * hop.flightProgress;
   return {
-    offsetY: interpolate('offsetY') - HOP_HEIGHTS[noteValue] * computeLift(hop),
-    bodyAngle: interpolate('bodyAngle'),
-    earAngle: interpolate('earAngle'),
+    offsetY: interpolateField('offsetY') - HOP_HEIGHTS[noteValue] * computeLift(hop),
+    bodyAngle: interpolateField('bodyAngle'),
+    earAngle: interpolateField('earAngle'),
   };
 }
 

@@ -1,4 +1,4 @@
-import { fitRectInside } from '../../layout/fitRect';
+import { ANCHORS, fitRectInside } from '../../layout/fitRect';
 import { createCentredRect, type Point, type Rect } from '../../layout/geometry';
 import type { SceneFrame } from '../../layout/sceneFrame';
 import { findNearestTarget, MIN_TARGET_SIZE } from '../../layout/touchTargets';
@@ -31,7 +31,6 @@ export type RhythmTarget = 'startFlag' | NoteValue;
 
 const MARGIN = 8;
 const FLAG_ASPECT_RATIO = 34 / 35;
-const BOTTOM_ANCHOR = { x: 0.5, y: 1 };
 /** The hare stands on the far half of its track, and its footprints stay visible in front of it. */
 const GROUND_DEPTH_RATIO = 0.34;
 /** Leaves room for the smallest sign before the start line. */
@@ -112,7 +111,7 @@ function computePortraitLayout(frame: SceneFrame): RhythmLayout {
   const companionCentre = { x: x + width * 0.29, y: y + height - companionSize * 0.55 };
   return {
     lanes: computeLanes(laneArea, -width * 0.25, PORTRAIT_PROPORTIONS),
-    startFlag: fitRectInside(flagArea, FLAG_ASPECT_RATIO, BOTTOM_ANCHOR),
+    startFlag: fitRectInside(flagArea, FLAG_ASPECT_RATIO, ANCHORS.bottom),
     companion: createCentredRect(companionCentre, companionSize),
   };
 }
@@ -130,7 +129,7 @@ function computeLandscapeLayout(frame: SceneFrame): RhythmLayout {
   const companionCentre = { x: x + columnWidth * 0.62, y: y + height * 0.72 };
   return {
     lanes: computeLanes(laneArea, laneX, LANDSCAPE_PROPORTIONS),
-    startFlag: fitRectInside(flagArea, FLAG_ASPECT_RATIO, BOTTOM_ANCHOR),
+    startFlag: fitRectInside(flagArea, FLAG_ASPECT_RATIO, ANCHORS.bottom),
     companion: createCentredRect(companionCentre, companionSize),
   };
 }

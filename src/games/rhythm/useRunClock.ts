@@ -1,12 +1,11 @@
 import { useEffect, useMemo } from 'react';
 import {
   cancelAnimation,
-  Easing,
-  ReduceMotion,
   useSharedValue,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { createEssentialTiming } from '../../animation/essentialTiming';
 import { BEFORE_RUN_TIME_MS, CROUCH_DURATION_MS } from './hopRules';
 
 /** A frame reaches the screen one refresh after it is computed, so the clock runs that far ahead. */
@@ -31,14 +30,8 @@ export function useRunClock(runDurationMs: number): RunClock {
         const startTimeMs = positionMs + DISPLAY_LATENCY_MS;
         // Assigning a number first also keeps withTiming from continuing the previous timeline.
         timeMs.set(startTimeMs);
-        timeMs.set(
-          withTiming(endTimeMs, {
-            duration: Math.max(endTimeMs - startTimeMs, 0),
-            easing: Easing.linear,
-            // The hops are the lesson.
-            reduceMotion: ReduceMotion.Never,
-          }),
-        );
+        const timing = createEssentialTiming(Math.max(endTimeMs - startTimeMs, 0));
+        timeMs.set(withTiming(endTimeMs, timing));
       },
       reset: () => timeMs.set(BEFORE_RUN_TIME_MS),
     };

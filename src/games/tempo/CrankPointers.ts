@@ -15,7 +15,7 @@ interface Sample extends Point {
 /** Turns the movements of any number of fingers into those of one crank. One finger drives it. */
 export class CrankPointers {
   private readonly samples = new Map<number, Sample>();
-  private driverId?: number;
+  private activePointerId?: number;
 
   get hasPointers(): boolean {
     return this.samples.size > 0;
@@ -27,7 +27,7 @@ export class CrankPointers {
 
   removePointer({ id }: Pointer): void {
     this.samples.delete(id);
-    if (id === this.driverId) this.driverId = undefined;
+    if (id === this.activePointerId) this.activePointerId = undefined;
   }
 
   /** Returns null when this movement does not turn the crank. */
@@ -35,17 +35,17 @@ export class CrankPointers {
     const previous = this.samples.get(pointer.id);
     if (!previous || getDistance(previous, pointer) < MIN_MOVE_DISTANCE) return null;
     this.addPointer(pointer, timeMs);
-    if (!this.canDrive(pointer.id, timeMs)) return null;
-    this.driverId = pointer.id;
+    if (!this.canTurnCrank(pointer.id, timeMs)) return null;
+    this.activePointerId = pointer.id;
     return {
       angle: computeSweptAngle(crank, previous, pointer),
       durationMs: timeMs - previous.timeMs,
     };
   }
 
-  private canDrive(pointerId: number, timeMs: number): boolean {
-    if (this.driverId === undefined || this.driverId === pointerId) return true;
-    const driverSample = this.samples.get(this.driverId);
-    return !driverSample || timeMs - driverSample.timeMs >= TAKEOVER_DELAY_MS;
+  private canTurnCrank(pointerId: number, timeMs: number): boolean {
+    if (this.activePointerId === undefined || this.activePointerId === pointerId) return true;
+    const activeSample = this.samples.get(this.activePointerId);
+    return !activeSample || timeMs - activeSample.timeMs >= TAKEOVER_DELAY_MS;
   }
 }

@@ -19,8 +19,13 @@ const NOTE_SIZE = 120;
 const RISE_HEIGHT = 250;
 const SWAY_WIDTH = 16;
 /** Seconds of song that a note takes to rise. */
-const RISE_DURATION = 2;
-const NOTES = [
+const RISE_SECONDS = 2;
+const SWAY_RADIANS = 0.2;
+const INITIAL_SCALE = 0.5;
+// Fractions of the rise.
+const FADE_KEYFRAMES = [0, 0.12, 0.75, 1];
+const GROWTH_KEYFRAMES = [0, 0.4, 1];
+const RISING_NOTES = [
   { asset: tempoSprites.redNote, endOffsetX: -170 },
   { asset: tempoSprites.blueNotes, endOffsetX: 130 },
   { asset: tempoSprites.violetNote, endOffsetX: -50 },
@@ -40,7 +45,7 @@ export function RisingNotes({ motion: { tempo, songTime }, scale }: RisingNotesP
   const opacity = useDerivedValue<number>(() =>
     withTiming(tempo.get() === null ? 0 : 1, FADE_TIMING),
   );
-  return NOTES.map((_note, index) => (
+  return RISING_NOTES.map((_note, index) => (
     <RisingNote key={index} index={index} songTime={songTime} opacity={opacity} scale={scale} />
   ));
 }
@@ -53,21 +58,21 @@ interface RisingNoteProps {
 }
 
 function RisingNote({ index, songTime, opacity, scale }: RisingNoteProps): ReactNode {
-  const { asset, endOffsetX } = NOTES[index];
-  const phaseOffset = index / NOTES.length;
+  const { asset, endOffsetX } = RISING_NOTES[index];
+  const phaseOffset = index / RISING_NOTES.length;
   const { pipeTops } = ORGAN_GRINDER;
   const start = { x: pipeTops.x * scale, y: pipeTops.y * scale };
 
   const riseStyle = useAnimatedStyle(() => {
-    const progress = (songTime.get() / RISE_DURATION + phaseOffset) % 1;
+    const progress = (songTime.get() / RISE_SECONDS + phaseOffset) % 1;
     const sway = Math.sin(3 * Math.PI * progress);
     return {
-      opacity: opacity.get() * interpolate(progress, [0, 0.12, 0.75, 1], [0, 1, 1, 0]),
+      opacity: opacity.get() * interpolate(progress, FADE_KEYFRAMES, [0, 1, 1, 0]),
       transform: [
         { translateX: (endOffsetX * Math.sqrt(progress) + SWAY_WIDTH * sway) * scale },
         { translateY: -RISE_HEIGHT * progress * scale },
-        { rotate: `${0.2 * sway}rad` },
-        { scale: interpolate(progress, [0, 0.4, 1], [0.5, 1, 1]) },
+        { rotate: `${SWAY_RADIANS * sway}rad` },
+        { scale: interpolate(progress, GROWTH_KEYFRAMES, [INITIAL_SCALE, 1, 1]) },
       ],
     };
   });

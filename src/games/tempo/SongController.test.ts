@@ -1,5 +1,4 @@
-import { FakeAudioEngine } from '../../../test/FakeAudioEngine';
-import { createSoundScope } from '../../audio/soundScope';
+import { openSoundPlayer } from '../../../test/openSoundPlayer';
 import {
   PAUSE_DELAY_MS,
   RATE_UPDATE_INTERVAL_MS,
@@ -10,11 +9,9 @@ import {
 const TOUCH_INTERVAL_MS = 10;
 
 function createSong() {
-  const engine = new FakeAudioEngine();
-  const scope = createSoundScope(engine, ['song_volette'], 1);
-  scope.open();
+  const { engine, soundPlayer } = openSoundPlayer();
   const listener = { onPlay: jest.fn(), onPause: jest.fn() };
-  const song = new SongController(scope, listener);
+  const song = new SongController(soundPlayer, listener);
 
   function turnCrank(angularSpeed: number, durationMs: number): void {
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += TOUCH_INTERVAL_MS) {
@@ -23,7 +20,7 @@ function createSong() {
       song.applyMovement({ angle, durationMs: TOUCH_INTERVAL_MS });
     }
   }
-  return { engine, scope, listener, song, turnCrank };
+  return { engine, soundPlayer, listener, song, turnCrank };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -88,8 +85,8 @@ describe('SongController', () => {
   });
 
   it('limits the frequency of setRate', () => {
-    const { scope, turnCrank } = createSong();
-    const setRate = jest.spyOn(scope, 'setRate');
+    const { soundPlayer, turnCrank } = createSong();
+    const setRate = jest.spyOn(soundPlayer, 'setRate');
     turnCrank(6, 1000);
     expect(setRate.mock.calls.length).toBeLessThanOrEqual(1000 / RATE_UPDATE_INTERVAL_MS);
   });

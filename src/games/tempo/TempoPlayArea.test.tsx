@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
 import { emitTouches } from '../../../test/emitTouches';
 import { FakeAudioEngine } from '../../../test/FakeAudioEngine';
+import { getTargetBounds } from '../../../test/gameTargets';
 import { activate, advanceTime, navigateThrough, renderGame } from '../../../test/renderApp';
 import { NAMING_PAUSE_MS } from '../../guidance/conceptNamer';
 import { IDLE_PROMPT_DELAYS_MS } from '../../guidance/idlePrompts';
@@ -16,11 +16,10 @@ function getCrank() {
 }
 
 async function turnCrank(angularSpeed: number, durationMs: number): Promise<void> {
-  const { left, top, width, height } = StyleSheet.flatten(getCrank().props.style);
-  const axis = getCentre({ x: left, y: top, width, height });
+  const bounds = getTargetBounds('crank');
   const getPointer = (elapsedMs: number) => ({
     id: 0,
-    ...getPointOnCircle(axis, width / 3, (angularSpeed * elapsedMs) / 1000),
+    ...getPointOnCircle(getCentre(bounds), bounds.width / 3, (angularSpeed * elapsedMs) / 1000),
   });
   await emitTouches('down', [getPointer(0)]);
   for (let timeMs = TOUCH_INTERVAL_MS; timeMs <= durationMs; timeMs += TOUCH_INTERVAL_MS) {

@@ -2,7 +2,7 @@ import { advanceHandle, computeSweptAngle, getPointOnCircle, wrapAngle } from '.
 
 const CRANK = { axis: { x: 200, y: 200 }, handleRadius: 40 };
 
-function sweep(radius: number, startAngle: number, endAngle: number): number {
+function measureSweptAngle(radius: number, startAngle: number, endAngle: number): number {
   return computeSweptAngle(
     CRANK,
     getPointOnCircle(CRANK.axis, radius, startAngle),
@@ -12,19 +12,19 @@ function sweep(radius: number, startAngle: number, endAngle: number): number {
 
 describe('computeSweptAngle', () => {
   it.each([25, 40, 150])('is the angle around the axis at radius %d', (radius) => {
-    expect(sweep(radius, 1, 1.3)).toBeCloseTo(0.3);
+    expect(measureSweptAngle(radius, 1, 1.3)).toBeCloseTo(0.3);
   });
 
   it('takes the short way across +π', () => {
-    expect(sweep(40, Math.PI - 0.1, -Math.PI + 0.1)).toBeCloseTo(0.2);
+    expect(measureSweptAngle(40, Math.PI - 0.1, -Math.PI + 0.1)).toBeCloseTo(0.2);
   });
 
   it('takes the short way across -π', () => {
-    expect(sweep(40, -Math.PI + 0.1, Math.PI - 0.1)).toBeCloseTo(-0.2);
+    expect(measureSweptAngle(40, -Math.PI + 0.1, Math.PI - 0.1)).toBeCloseTo(-0.2);
   });
 
   it('stays small when a finger crosses the axis', () => {
-    expect(Math.abs(sweep(2, 0, Math.PI))).toBeCloseTo(0.2);
+    expect(Math.abs(measureSweptAngle(2, 0, Math.PI))).toBeCloseTo(0.2);
   });
 
   it('is 0 for a movement straight away from the axis', () => {

@@ -1,7 +1,7 @@
 import { clamp, getDistance, type Point } from '../../layout/geometry';
 
 /** The fraction of each step that the handle gains or loses to reach the finger. */
-const HANDLE_CATCH_UP_RATIO = 0.5;
+const HANDLE_CORRECTION_RATIO = 0.5;
 
 export interface Crank {
   axis: Point;
@@ -43,6 +43,6 @@ export function advanceHandle(
 ): number {
   'worklet';
   const turnedAngle = handleAngle + sweptAngle;
-  const maxCorrection = Math.abs(sweptAngle) * HANDLE_CATCH_UP_RATIO;
+  const maxCorrection = Math.abs(sweptAngle) * HANDLE_CORRECTION_RATIO;
   return turnedAngle + clamp(wrapAngle(fingerAngle - turnedAngle), -maxCorrection, maxCorrection);
 }

@@ -1,6 +1,6 @@
 import { tempoSprites } from '../../assets/images/tempo';
 import type { GameDefinition } from '../gameDefinition';
-import { Clearing } from './Clearing';
+import { ClearingBackdrop } from './ClearingBackdrop';
 import { RevealedTempo } from './RevealedTempo';
 import { tempoContrasts } from './tempoContrasts';
 import { TempoPlayArea } from './TempoPlayArea';
@@ -11,7 +11,7 @@ export const tempoGame: GameDefinition = {
   introLine: 'narr_bear_intro',
   instructionLine: 'narr_bear_instruction',
   soundKeys: ['song_volette'],
-  Backdrop: Clearing,
+  Backdrop: ClearingBackdrop,
   PlayArea: TempoPlayArea,
   exercise: {
     ...tempoContrasts,

@@ -24,7 +24,7 @@ export interface TempoLayout extends Composition {
 }
 
 /** The dial hangs above the bear, and the bird perches on the organ. */
-function composePortrait({ playArea }: SceneFrame): Composition {
+function computePortraitComposition({ playArea }: SceneFrame): Composition {
   const centreX = getCentre(playArea).x;
   const width = Math.min(playArea.width, playArea.height * 0.8);
   const dialWidth = Math.min(playArea.width * 0.92, playArea.height * 0.62);
@@ -44,7 +44,7 @@ function composePortrait({ playArea }: SceneFrame): Composition {
 }
 
 /** The dial hangs to the right of the organ, above the bird and the beehive. */
-function composeLandscape({ playArea, captionArea, height }: SceneFrame): Composition {
+function computeLandscapeComposition({ playArea, captionArea, height }: SceneFrame): Composition {
   // The beret may pass behind the caption, but the face stays below it.
   const availableHeight = height * 0.98 - getCentre(captionArea).y;
   const width = Math.min(availableHeight * ORGAN_GRINDER_ASPECT_RATIO, playArea.width * 0.58);
@@ -88,7 +88,9 @@ function computeClearingBounds({ width, height }: SceneFrame, groundY: number): 
 }
 
 export function computeTempoLayout(frame: SceneFrame): TempoLayout {
-  const composition = frame.isPortrait ? composePortrait(frame) : composeLandscape(frame);
+  const composition = frame.isPortrait
+    ? computePortraitComposition(frame)
+    : computeLandscapeComposition(frame);
   const { organGrinder } = composition;
   const scale = organGrinder.width / ORGAN_GRINDER.width;
   const axis = mapPoint(ORGAN_GRINDER.crankAxis, organGrinder, ORGAN_GRINDER);

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
-  Easing,
-  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { getDistanceToRect } from '../../layout/geometry';
+import { createEssentialTiming } from '../../animation/essentialTiming';
+import { clamp, getDistanceToRect } from '../../layout/geometry';
 import { getActionProps } from '../../touch/getActionProps';
 import { useTouchGesture } from '../../touch/useTouchGesture';
 import { getRaisedStyle } from '../../ui/getRaisedStyle';
@@ -21,11 +20,7 @@ const CONTROL_BOUNDS = { x: 0, y: 0, width: 264, height: 104 };
 const DOT_SIZE = 52;
 const DOT_INDICES = Array.from({ length: DOT_COUNT }, (_, index) => index);
 // The fill is the only feedback on the hold, so it also runs with reduced motion.
-const FILL_TIMING = {
-  duration: HOLD_DURATION_MS,
-  easing: Easing.linear,
-  reduceMotion: ReduceMotion.Never,
-};
+const FILL_TIMING = createEssentialTiming(HOLD_DURATION_MS);
 
 interface GateDotsProps {
   lock: GateLock;
@@ -76,7 +71,7 @@ function Dot({
   filledDotCount: SharedValue<number>;
 }): ReactNode {
   const fillStyle = useAnimatedStyle(() => {
-    const progress = Math.min(Math.max(filledDotCount.get() - index, 0), 1);
+    const progress = clamp(filledDotCount.get() - index, 0, 1);
     return { opacity: progress > 0 ? 1 : 0, transform: [{ scale: progress }] };
   });
   return (

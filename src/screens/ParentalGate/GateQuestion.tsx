@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { pickRandomItem } from '../../random';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/TextField';
 import { SPACING } from '../../ui/tokens';
@@ -9,10 +10,10 @@ import { SPACING } from '../../ui/tokens';
 const FACTORS = [6, 7, 8, 9];
 
 function pickFactors(): { leftFactor: number; rightFactor: number } {
-  const [leftFactor, rightFactor] = [Math.random(), Math.random()].map(
-    (fraction) => FACTORS[Math.floor(fraction * FACTORS.length)],
-  );
-  return { leftFactor, rightFactor };
+  return {
+    leftFactor: pickRandomItem(FACTORS, Math.random),
+    rightFactor: pickRandomItem(FACTORS, Math.random),
+  };
 }
 
 /** The written task that replaces the hold for users of assistive technology. */

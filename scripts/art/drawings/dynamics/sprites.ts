@@ -1,5 +1,5 @@
-import { NOTE_COLOURS } from '../../../../src/music/noteColours';
 import { NOTES, type Note } from '../../../../src/music/notes';
+import { createNoteColourMap } from '../../createNoteColourMap';
 import type { SpriteDefinition, SpriteDefinitions } from '../../spriteDefinition';
 
 function defineToadPart(part: string, pose?: string): SpriteDefinition {
@@ -14,14 +14,8 @@ function defineSoundWaves(pose?: string): SpriteDefinition {
   return { drawing: 'soundWaves.svg', scale: 2.4, pose };
 }
 
-/** Bubbles and bursts are drawn in the colours of C4. */
-function getColourMap(note: Note): Record<string, string> {
-  const { pigment, ink } = NOTE_COLOURS[note];
-  return { [NOTE_COLOURS.C4.pigment]: pigment, [NOTE_COLOURS.C4.ink]: ink };
-}
-
 function defineNoteSprites(note: Note): [string, SpriteDefinition][] {
-  const colourMap = getColourMap(note);
+  const colourMap = createNoteColourMap(note);
   return [
     [
       `bubble${note}`,

@@ -1,6 +1,6 @@
 import { CHORD_ROOTS, CHORDS } from '../../../../src/music/chords';
-import { NOTE_COLOURS } from '../../../../src/music/noteColours';
-import { NOTES, type Note } from '../../../../src/music/notes';
+import { NOTES } from '../../../../src/music/notes';
+import { createNoteColourMap } from '../../createNoteColourMap';
 import type { SpriteDefinitions } from '../../spriteDefinition';
 
 const SCENERY_QUALITY = { quality: 76, alphaQuality: 50 };
@@ -19,16 +19,9 @@ function defineSpiderSprites(name: string): SpriteDefinitions {
   };
 }
 
-/** Replaces the colours of C4, in which the drawings are made, by those of `note`. */
-function createColourMap(note: Note): Record<string, string> {
-  const drawn = NOTE_COLOURS.C4;
-  const { pigment, tint, ink } = NOTE_COLOURS[note];
-  return { [drawn.pigment]: pigment, [drawn.tint]: tint, [drawn.ink]: ink };
-}
-
 function defineDewdropSprites(): SpriteDefinitions {
   return Object.fromEntries(
-    NOTES.map((note) => [`dewdrop${note}`, { ...DEWDROP, colourMap: createColourMap(note) }]),
+    NOTES.map((note) => [`dewdrop${note}`, { ...DEWDROP, colourMap: createNoteColourMap(note) }]),
   );
 }
 
@@ -36,7 +29,7 @@ function defineSelectedWoodSliceSprites(): SpriteDefinitions {
   return Object.fromEntries(
     CHORDS.map((chord) => [
       `selectedWoodSlice${chord}`,
-      { ...WOOD_SLICE, parts: ['selected'], colourMap: createColourMap(CHORD_ROOTS[chord]) },
+      { ...WOOD_SLICE, parts: ['selected'], colourMap: createNoteColourMap(CHORD_ROOTS[chord]) },
     ]),
   );
 }

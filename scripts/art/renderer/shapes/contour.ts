@@ -1,7 +1,7 @@
+import type { Random } from '../../../../src/random';
 import { pickNoiseOffset, sampleFlow } from '../noise';
-import type { Random } from '../random';
 import { expandLine } from './marks';
-import { type Polyline, getSignedArea, getTangentAngle } from './polyline';
+import { getSignedArea, getTangentAngle, type Polyline } from './polyline';
 
 const FIRST_TUFT_VERTEX_COUNT = 8;
 // Tufts come in runs, because an even sawtooth reads as aliasing.

@@ -1,5 +1,5 @@
-import { type Attributes, readNumber } from '../attributes';
-import type { Random } from '../random';
+import type { Random } from '../../../../src/random';
+import { readNumber, type Attributes } from '../attributes';
 import { addTufts } from './contour';
 import { flattenPath } from './flattenPath';
 import { generateBranches, generateStrokes } from './lines';

@@ -1,6 +1,6 @@
-import { type Attributes, readNumbers } from '../attributes';
-import type { Random } from '../random';
-import { type Polyline, type Vertex, getTangentAngle, moveVertex } from './polyline';
+import type { Random } from '../../../../src/random';
+import { readNumbers, type Attributes } from '../attributes';
+import { getTangentAngle, moveVertex, type Polyline, type Vertex } from './polyline';
 
 /** Turns the subpaths of an element, its guides, into the polygons that are painted. */
 export type ShapeGenerator = (

@@ -1,8 +1,8 @@
 import { RADIANS_PER_DEGREE } from '../../../../src/layout/geometry';
+import type { Random } from '../../../../src/random';
 import { readNumber, readNumbers, type AttributeName, type Attributes } from '../attributes';
 import { smoothstep } from '../interpolation';
 import { pickNoiseOffset, sampleFlow } from '../noise';
-import type { Random } from '../random';
 import { createDab, readMarkSize, type ShapeGenerator } from './marks';
 import { containsVertex, getBounds, type Polyline, type Vertex } from './polyline';
 

@@ -1,8 +1,9 @@
+import type { Random } from '../../../../src/random';
 import { readNumber } from '../attributes';
 import { sampleFlow } from '../noise';
-import { type Random, createRandom } from '../random';
-import { type ShapeGenerator, createArc, createDab, expandLine } from './marks';
-import { type Polyline, type Vertex, getTangentAngle, getVertexIndex } from './polyline';
+import { createRandom } from '../random';
+import { createArc, createDab, expandLine, type ShapeGenerator } from './marks';
+import { getTangentAngle, getVertexIndex, type Polyline, type Vertex } from './polyline';
 
 interface Limb {
   spine: Polyline;

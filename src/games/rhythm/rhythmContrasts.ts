@@ -15,7 +15,7 @@ export function getStepNoteValue({ keys }: ExerciseSound): NoteValue {
   return noteValue;
 }
 
-export const stepContrasts: ExerciseContrasts = {
+export const rhythmContrasts: ExerciseContrasts = {
   levelCount: SLOW_NOTE_VALUES.length,
   createPair: (level) => ({
     more: { keys: [getStepSoundKey('eighth')], volume: 1 },

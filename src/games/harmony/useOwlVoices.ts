@@ -8,7 +8,7 @@ import type { Pointer, PointerHandlers } from '../../touch/pointerTracker';
 import type { OwlLayout } from './harmonyLayout';
 import {
   classifyGroup,
-  countHeldSingers,
+  countHeldSingingOwls,
   findTouchedOwl,
   getHootKey,
   type OwlGroup,
@@ -17,7 +17,7 @@ import {
 const GROUP_WORDS = { duet: 'narr_word_together', chord: 'narr_word_chord' } as const;
 const CUE_DURATION_MS = 3200;
 
-interface OwlChoir {
+interface OwlVoices {
   /** The group that the child has just played, or `solo` if there is none. */
   recentGroup: OwlGroup;
   pointerHandlers: PointerHandlers;
@@ -40,8 +40,8 @@ function useRecentGroup(): [OwlGroup, (group: OwlGroup) => void] {
   return [report?.group ?? 'solo', (group) => setReport({ group })];
 }
 
-/** Turns fingers into hoots. An owl sings for as long as its voice sounds, whatever its finger does. */
-export function useOwlChoir(owls: readonly OwlLayout[]): OwlChoir {
+/** Maps pointers to owl voices. A voice plays to its end, even after its pointer is released. */
+export function useOwlVoices(owls: readonly OwlLayout[]): OwlVoices {
   const soundPlayer = useSoundPlayer();
   const { conceptNamer } = useGuidance();
   const [voices, setVoices] = useState<readonly ActiveVoice[]>([]);
@@ -57,7 +57,7 @@ export function useOwlChoir(owls: readonly OwlLayout[]): OwlChoir {
 
   function nameHeldGroup(): void {
     const soundingKeys = limiter.getVoices().map(({ key }) => key);
-    const group = classifyGroup(countHeldSingers(notesByPointerId.values(), soundingKeys));
+    const group = classifyGroup(countHeldSingingOwls(notesByPointerId.values(), soundingKeys));
     if (group === 'solo') return;
     startTransition(() => reportGroup(group));
     conceptNamer.nameConcept(GROUP_WORDS[group]);

@@ -5,7 +5,7 @@ import { useSceneFrame } from '../../components/useSceneFrame';
 import { CornerSprite } from './CornerSprite';
 import { computeTempoLayout } from './tempoLayout';
 
-export function Clearing(): ReactNode {
+export function ClearingBackdrop(): ReactNode {
   const { clearing } = computeTempoLayout(useSceneFrame());
   return (
     <>
