@@ -32,6 +32,7 @@ function renderScreenLayout({ children }: { children: ReactNode }): React.JSX.El
   return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
 }
 
+/** `getComponent` defers the evaluation of a screen's modules until it opens. */
 export function AppNavigator(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigationContainerRef<RouteParams>();
@@ -72,18 +73,18 @@ export function AppNavigator(): ReactNode {
             screenOptions={SCREEN_OPTIONS}
             screenLayout={renderScreenLayout}
           >
-            <Stack.Screen name="Launch" component={LaunchScreen} />
-            <Stack.Screen name="ChildPicker" component={ChildPickerScreen} />
-            <Stack.Screen name="ForestMap" component={ForestMapScreen} />
-            <Stack.Screen name="Game" component={GameScreen} />
-            <Stack.Screen name="Bedtime" component={BedtimeScreen} />
-            <Stack.Screen name="ParentalGate" component={ParentalGateScreen} />
-            <Stack.Screen name="ParentArea" component={ParentAreaScreen} />
-            <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
-            <Stack.Screen name="ProfileProgress" component={ProfileProgressScreen} />
-            <Stack.Screen name="ParentGuide" component={ParentGuideScreen} />
-            <Stack.Screen name="GameGuide" component={GameGuideScreen} />
-            <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="Launch" getComponent={() => LaunchScreen} />
+            <Stack.Screen name="ChildPicker" getComponent={() => ChildPickerScreen} />
+            <Stack.Screen name="ForestMap" getComponent={() => ForestMapScreen} />
+            <Stack.Screen name="Game" getComponent={() => GameScreen} />
+            <Stack.Screen name="Bedtime" getComponent={() => BedtimeScreen} />
+            <Stack.Screen name="ParentalGate" getComponent={() => ParentalGateScreen} />
+            <Stack.Screen name="ParentArea" getComponent={() => ParentAreaScreen} />
+            <Stack.Screen name="ProfileEditor" getComponent={() => ProfileEditorScreen} />
+            <Stack.Screen name="ProfileProgress" getComponent={() => ProfileProgressScreen} />
+            <Stack.Screen name="ParentGuide" getComponent={() => ParentGuideScreen} />
+            <Stack.Screen name="GameGuide" getComponent={() => GameGuideScreen} />
+            <Stack.Screen name="About" getComponent={() => AboutScreen} />
           </Stack.Navigator>
         </NavigationContainer>
       </ShownLeavesProvider>
