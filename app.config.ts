@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const PAGE_COLOUR = '#f6efdf';
-const ICON_DIRECTORY = './src/assets/appIcon';
+const ICON_DIRECTORY = './assets';
 
 const config: ExpoConfig = {
   name: 'Volette',

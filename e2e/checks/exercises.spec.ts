@@ -3,7 +3,7 @@ import { expect, test } from '../support/fixtures';
 
 const QUESTION_COUNT = 5;
 
-test.describe.configure({ mode: 'parallel', timeout: 240_000 });
+test.describe.configure({ timeout: 240_000 });
 
 for (const gameId of EXERCISE_GAME_IDS) {
   test(`the ${gameId} exercise can be answered by ear alone`, async ({ page, app, audio }) => {

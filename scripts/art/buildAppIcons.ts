@@ -9,7 +9,7 @@ import { renderDrawing } from './renderer/renderDrawing';
 import { getSpriteDefinition, loadGroup, renderSprite } from './spriteGroups';
 
 const PROJECT_DIRECTORY = path.join(import.meta.dirname, '../..');
-const ICON_DIRECTORY = 'src/assets/appIcon';
+const ICON_DIRECTORY = 'assets';
 const FEATURE_GRAPHIC_PATH = 'fastlane/metadata/android/fr-FR/images/featureGraphic.png';
 
 const ICON_WIDTH = 1024;

@@ -22,6 +22,6 @@ it('has no sprite wider than 2048 px', async () => {
 });
 
 it('has an app icon without an alpha channel', async () => {
-  const { hasAlpha } = await sharp(path.join(__dirname, 'appIcon/icon.png')).metadata();
+  const { hasAlpha } = await sharp(path.join(__dirname, '../../assets/icon.png')).metadata();
   expect(hasAlpha).toBe(false);
 });
