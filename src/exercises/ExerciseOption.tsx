@@ -6,10 +6,6 @@ import { FADE_TIMING } from '../animation/fadeTiming';
 import { sharedSprites } from '../assets/images/shared';
 import { Sprite } from '../components/Sprite';
 import { ANCHORS, fitRectInside } from '../layout/fitRect';
-import { getRectStyle } from '../layout/geometry';
-import { getRaisedStyle } from '../ui/getRaisedStyle';
-import { Icon } from '../ui/Icon';
-import { COLOURS, RADII } from '../ui/tokens';
 import type { ExerciseDefinition, RevealedOptionProps } from './exerciseDefinition';
 
 const SOUNDING_SCALE = 1.06;
@@ -30,8 +26,7 @@ export function ExerciseOption({
   const { size, isSounding } = revealedProps;
   const square = { x: 0, y: 0, width: size, height: size };
   const noteArea = { x: size * 0.68, y: size * 0.06, width: size * 0.24, height: size * 0.24 };
-  const badgeSize = size * 0.22;
-  const badgeBounds = { x: size * 0.06, y: size * 0.08, width: badgeSize, height: badgeSize };
+  const badgeBounds = { x: size * 0.02, y: 0, width: size * 0.3, height: size * 0.3 };
 
   const soundingStyle = useAnimatedStyle(() => ({
     transform: [{ scale: withTiming(isSounding ? SOUNDING_SCALE : 1, FADE_TIMING) }],
@@ -44,11 +39,7 @@ export function ExerciseOption({
       {/* Hidden without a fade, which would show the next question's answer. */}
       <View style={[styles.layer, { opacity: isRevealed ? 1 : 0 }]}>
         <RevealedOption {...revealedProps} isSounding={isSounding && isRevealed} />
-        {isAnswer && (
-          <View style={[styles.answerBadge, getRectStyle(badgeBounds)]}>
-            <Icon name="check" size={badgeSize * 0.62} colour={COLOURS.onPrimary} />
-          </View>
-        )}
+        {isAnswer && <Sprite asset={sharedSprites.answerBadge} bounds={badgeBounds} />}
       </View>
       <Animated.View style={[styles.layer, coverStyle]}>
         <Sprite asset={cover} bounds={fitRectInside(square, cover.aspectRatio, ANCHORS.bottom)} />
@@ -66,10 +57,4 @@ export function ExerciseOption({
 const styles = StyleSheet.create({
   option: { ...StyleSheet.absoluteFill, transformOrigin: 'bottom', pointerEvents: 'none' },
   layer: { ...StyleSheet.absoluteFill },
-  answerBadge: {
-    ...getRaisedStyle(COLOURS.primary, COLOURS.primaryEdge),
-    borderRadius: RADII.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });
