@@ -15,7 +15,6 @@ export const COLOURS = {
   accent: '#f7cf66',
   accentEdge: '#d19f35',
   scrim: 'rgba(52, 44, 38, 0.55)',
-  nightScrim: 'rgba(36, 44, 92, 0.66)',
 } as const;
 
 /** Each surface is paired with the only colour of text and icons that goes on it. */

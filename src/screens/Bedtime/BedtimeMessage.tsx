@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useFadeStyle } from '../../animation/fadeAnimations';
+import { forestNightSprites } from '../../assets/images/forestNight';
+import { Sprite } from '../../components/Sprite';
 import { useSceneFrame } from '../../components/useSceneFrame';
 import { getRectStyle, type Rect } from '../../layout/geometry';
 import { getScaledTextSize } from '../../ui/getScaledTextSize';
 import { Text } from '../../ui/Text';
-import { COLOURS, RADII, SPACING, type TextVariant } from '../../ui/tokens';
+import { SPACING, type TextVariant } from '../../ui/tokens';
 
 /** Larger text would leave the window. */
 const MAX_FONT_SIZE_MULTIPLIER = 1.3;
@@ -25,7 +27,6 @@ export function BedtimeMessage({
   const fadeStyle = useFadeStyle(isVisible);
   const getTextProps = (variant: TextVariant): Parameters<typeof Text>[0] => ({
     variant,
-    colour: COLOURS.paper,
     maxFontSizeMultiplier: MAX_FONT_SIZE_MULTIPLIER,
     style: [styles.text, getScaledTextSize(variant, controlScale)],
   });
@@ -33,6 +34,7 @@ export function BedtimeMessage({
   return (
     <Animated.View testID="bedtime-message" style={[styles.area, getRectStyle(bounds), fadeStyle]}>
       <View style={styles.panel}>
+        <Sprite asset={forestNightSprites.cloud} />
         <Text {...getTextProps('heading')} role="heading">
           {t('forest.bedtimeTitle')}
         </Text>
@@ -46,9 +48,8 @@ const styles = StyleSheet.create({
   area: { justifyContent: 'center' },
   panel: {
     gap: SPACING.xs,
-    padding: SPACING.md,
-    borderRadius: RADII.panel,
-    backgroundColor: COLOURS.nightScrim,
+    paddingHorizontal: '10%',
+    paddingVertical: '7%',
   },
   text: { textAlign: 'center' },
 });

@@ -62,6 +62,7 @@ function BedtimeScene(): ReactNode {
       <Sprite asset={forestGladeSprites.glade} bounds={gladeBounds} />
       <Animated.View style={[StyleSheet.absoluteFill, nightStyle]}>
         <Sprite asset={forestNightSprites.night} bounds={gladeBounds} />
+        <Sprite asset={forestNightSprites.fox} bounds={layout.fox} />
         <Sprite asset={forestNightSprites.moon} bounds={layout.nest} />
       </Animated.View>
       <Sprite asset={forestNightSprites.nest} bounds={layout.nest} />

@@ -1,8 +1,8 @@
-import type { Rect } from '../../layout/geometry';
+import { createStandingRect, getCentre, type Rect } from '../../layout/geometry';
 import { mapRect, mapRectInside } from '../../layout/mapRect';
 import type { SceneFrame } from '../../layout/sceneFrame';
 
-export type BedtimeLayout = Record<'nest' | 'bird' | 'message', Rect>;
+export type BedtimeLayout = Record<'nest' | 'bird' | 'message' | 'fox', Rect>;
 
 // Each composition is scaled as a whole to fit the play area.
 const PORTRAIT_COMPOSITION = {
@@ -20,13 +20,20 @@ const LANDSCAPE_COMPOSITION = {
 const NEST_SIZE = { width: 1000, height: 500 };
 const BIRD_IN_NEST = { x: 584, y: 116, width: 300, height: 300 };
 
+/** The `viewBox` of fox.svg. */
+const FOX_ASPECT_RATIO = 360 / 130;
+const FOX_TO_MESSAGE_WIDTH_RATIO = 0.62;
+
 export function computeBedtimeLayout({ playArea, isPortrait }: SceneFrame): BedtimeLayout {
   const composition = isPortrait ? PORTRAIT_COMPOSITION : LANDSCAPE_COMPOSITION;
   const { size } = composition;
   const nest = mapRectInside(composition.nest, playArea, size);
+  const message = mapRectInside(composition.message, playArea, size);
+  const foxBase = { x: getCentre(message).x, y: playArea.y + playArea.height };
   return {
     nest,
     bird: mapRect(BIRD_IN_NEST, nest, NEST_SIZE),
-    message: mapRectInside(composition.message, playArea, size),
+    message,
+    fox: createStandingRect(foxBase, message.width * FOX_TO_MESSAGE_WIDTH_RATIO, FOX_ASPECT_RATIO),
   };
 }
