@@ -29,6 +29,9 @@ const RELAX_TIMING = { duration: 520 };
 const STRETCH_AMPLITUDE = 0.1;
 /** The wing's angle when folded and when open. Any higher, it would cover a neighbour's face. */
 const WING_ANGLES_DEGREES = [-85, -28];
+/** These owls perch at the window's edges, which a fully open wing would cross. */
+const OUTER_NOTES: Note[] = ['C4', 'C5'];
+const OUTER_WING_ANGLES_DEGREES = [-85, -62];
 const FLAP_ANGLE_DEGREES = 10;
 /** The folded wings give way to the open ones at this fraction of the opening. */
 const POSE_SWITCH_THRESHOLD = 0.1;
@@ -68,9 +71,10 @@ export const Owl = memo(function Owl({ note, bounds, voiceId, isInFront }: OwlPr
       { scaleY: 1 + BREATH_AMPLITUDE * breath.get() + STRETCH_AMPLITUDE * stretch.get() },
     ],
   }));
+  const wingAngles = OUTER_NOTES.includes(note) ? OUTER_WING_ANGLES_DEGREES : WING_ANGLES_DEGREES;
   const wingStyle = useAnimatedStyle(() => {
     const angle =
-      interpolate(opening.get(), [0, 1], WING_ANGLES_DEGREES) + FLAP_ANGLE_DEGREES * stretch.get();
+      interpolate(opening.get(), [0, 1], wingAngles) + FLAP_ANGLE_DEGREES * stretch.get();
     return { opacity: singingOpacity.get(), transform: [{ rotate: `${angle}deg` }] };
   });
 

@@ -25,7 +25,7 @@ export interface Composition {
 }
 
 export const LANDSCAPE_COMPOSITION: Composition = {
-  bounds: { x: -60, y: -200, width: 660, height: 280 },
+  bounds: { x: -70, y: -200, width: 667, height: 280 },
   anchor: { x: 0.5, y: 0.6 },
   branch: { x: -64, y: -136, width: 714, height: 220 },
   targetSize: { width: 66, height: 124 },
@@ -42,12 +42,12 @@ export const LANDSCAPE_COMPOSITION: Composition = {
 };
 
 export const PORTRAIT_COMPOSITION: Composition = {
-  bounds: { x: -60, y: -456, width: 348, height: 520 },
+  bounds: { x: -60, y: -464, width: 348, height: 520 },
   anchor: { x: 0.5, y: 0.3 },
   branch: { x: -64, y: -470, width: 384, height: 590 },
   targetSize: { width: 66, height: 64 },
   perches: {
-    C4: { target: { x: -10, y: 4 }, feetY: 55, owlScale: 0.28, label: { x: -14, y: -68 } },
+    C4: { target: { x: -4, y: 4 }, feetY: 55, owlScale: 0.28, label: { x: -10, y: -68 } },
     D4: { target: { x: 66, y: -40 }, feetY: 10, owlScale: 0.255, label: { x: 34, y: -102 } },
     E4: { target: { x: 108, y: -104 }, feetY: -57, owlScale: 0.245, label: { x: 62, y: -158 } },
     F4: { target: { x: 144, y: -168 }, feetY: -124, owlScale: 0.24, label: { x: 94, y: -212 } },
