@@ -48,18 +48,18 @@ interface LaneProportions {
 }
 
 const PORTRAIT_PROPORTIONS: LaneProportions = {
-  laneHeights: { half: 0.365, quarter: 0.345, eighth: 0.29 },
-  trackHeight: 0.106,
-  largestHareScale: 0.00057,
+  laneHeights: { half: 0.365, quarter: 0.34, eighth: 0.295 },
+  trackHeight: 0.1,
+  largestHareScale: 0.00052,
   maxHareScale: 0.00078,
   lineSlope: 0,
 };
 
 /** The hares are taller than their lanes. Slanted lines keep them from covering each other. */
 const LANDSCAPE_PROPORTIONS: LaneProportions = {
-  laneHeights: { half: 0.45, quarter: 0.29, eighth: 0.26 },
+  laneHeights: { half: 0.52, quarter: 0.25, eighth: 0.23 },
   trackHeight: 0.122,
-  largestHareScale: 0.00088,
+  largestHareScale: 0.0008,
   maxHareScale: 0.00048,
   lineSlope: 0.5,
 };
