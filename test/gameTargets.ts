@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import type { GameId } from '../src/games/gameIds';
 import type { Rect } from '../src/layout/geometry';
-import { activate } from './renderApp';
+import { activateElement } from './renderApp';
 
 const MAIN_TARGET_IDS: Record<GameId, RegExp> = {
   tempo: /^crank$/,
@@ -15,7 +15,7 @@ const MAIN_TARGET_IDS: Record<GameId, RegExp> = {
 
 /** Activates each target that starts a sound in the open game. */
 export function activateMainTargets(gameId: GameId): void {
-  for (const target of screen.getAllByTestId(MAIN_TARGET_IDS[gameId])) activate(target);
+  for (const target of screen.getAllByTestId(MAIN_TARGET_IDS[gameId])) activateElement(target);
 }
 
 /** Returns the bounds of a `TouchTarget`, before any animated transform. */

@@ -28,7 +28,7 @@ export async function advanceTime(durationMs: number): Promise<void> {
 }
 
 /** Activates an element as a screen reader does. */
-export function activate(
+export function activateElement(
   element: ReturnType<typeof screen.getByTestId>,
   actionName = 'activate',
 ): void {
@@ -37,7 +37,7 @@ export function activate(
 
 /** Activates `testID`, then waits until the screen that it opens is running. */
 export async function navigateThrough(testID: string, screenName: string): Promise<void> {
-  activate(screen.getByTestId(testID));
+  activateElement(screen.getByTestId(testID));
   await screen.findByTestId(`screen-${screenName}`, {}, { timeout: SCENE_READY_MS });
   await advanceTime(SCENE_READY_MS);
 }

@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { StoredData } from '../src/storage/storedData';
 import { createInMemoryRepository, type InMemoryRepository } from './createInMemoryRepository';
-import { activate, advanceTime, navigateThrough, renderApp, type RenderedApp } from './renderApp';
+import {
+  activateElement,
+  advanceTime,
+  navigateThrough,
+  renderApp,
+  type RenderedApp,
+} from './renderApp';
 
 /** Longer than a cross-fade and the delay before a screen accepts input. */
 const SETTLE_MS = 600;
@@ -20,7 +26,7 @@ export async function pressTestId(testID: string): Promise<void> {
 /** Opens the gate's question as a screen reader does. Starts on a screen that has the padlock. */
 export async function openGateQuestion(): Promise<void> {
   await navigateThrough('padlock-button', 'parental-gate');
-  activate(screen.getByRole('button', { name: 'Trois points' }));
+  activateElement(screen.getByRole('button', { name: 'Trois points' }));
 }
 
 export async function answerGateQuestion({ isCorrect }: { isCorrect: boolean }): Promise<void> {

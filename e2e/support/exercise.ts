@@ -28,7 +28,7 @@ const MEASURE_SOUND: Record<ExerciseGameId, (onsets: SoundOnset[]) => number> = 
 };
 
 /** Returns the option that answers the last spoken question, from the last two sounds heard. */
-export function chooseOptionByEar(gameId: ExerciseGameId, onsets: SoundOnset[]): number {
+export function chooseOptionFromOnsets(gameId: ExerciseGameId, onsets: SoundOnset[]): number {
   const sounds: SoundOnset[][] = [];
   for (const onset of onsets.filter(({ key }) => !key.startsWith('narr_'))) {
     const lastSound = sounds.at(-1);

@@ -16,7 +16,10 @@ interface Fixtures {
   parentArea: ParentAreaDriver;
 }
 
-/** Every test fails on an uncaught error, and on a request to another origin. */
+/** Android goes silent with more players than this. */
+const MAX_PLAYER_COUNT = 14;
+
+/** Every test fails on an uncaught error, a request to another origin, or too many players. */
 export const test = baseTest.extend<Fixtures>({
   randomSeed: [1, { option: true }],
   page: async ({ page, baseURL, randomSeed }, runTest) => {
@@ -30,6 +33,8 @@ export const test = baseTest.extend<Fixtures>({
     await page.addInitScript(`Math.random = (${createSeededRandom})(${randomSeed})`);
     await runTest(page);
     expect(failures).toEqual([]);
+    const maxPlayerCount = await page.evaluate(() => window.audioProbe?.maxPlayerCount ?? 0);
+    expect(maxPlayerCount).toBeLessThanOrEqual(MAX_PLAYER_COUNT);
   },
   session: async ({ page }, runTest) => runTest(await page.context().newCDPSession(page)),
   touch: async ({ session }, runTest) => runTest(new TouchScreen(session)),

@@ -1,11 +1,11 @@
 import { FakeAudioEngine } from '../../test/FakeAudioEngine';
-import { createAmbientLoop, FADE_DURATION_MS } from './ambientLoop';
+import { createAmbientLoop, AMBIENT_FADE_DURATION_MS } from './ambientLoop';
 
 function startLoop() {
   const engine = new FakeAudioEngine();
   const loop = createAmbientLoop(engine);
   loop.fadeTo(0.4);
-  jest.advanceTimersByTime(FADE_DURATION_MS);
+  jest.advanceTimersByTime(AMBIENT_FADE_DURATION_MS);
   return { engine, loop };
 }
 
@@ -20,15 +20,15 @@ it('fades in to the requested volume', () => {
 it('stops after fading out', () => {
   const { engine, loop } = startLoop();
   loop.fadeTo(0);
-  jest.advanceTimersByTime(FADE_DURATION_MS);
+  jest.advanceTimersByTime(AMBIENT_FADE_DURATION_MS);
   expect(engine.getPlayingKeys()).toEqual([]);
 });
 
 it('keeps its voice when a fade out is reversed', () => {
   const { engine, loop } = startLoop();
   loop.fadeTo(0);
-  jest.advanceTimersByTime(FADE_DURATION_MS / 2);
+  jest.advanceTimersByTime(AMBIENT_FADE_DURATION_MS / 2);
   loop.fadeTo(0.4);
-  jest.advanceTimersByTime(FADE_DURATION_MS);
+  jest.advanceTimersByTime(AMBIENT_FADE_DURATION_MS);
   expect(engine.voices).toMatchObject([{ state: 'playing', volume: 0.4 }]);
 });

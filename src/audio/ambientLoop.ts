@@ -1,7 +1,7 @@
 import { clamp } from '../layout/geometry';
 import type { AudioEngine, VoiceId } from './audioEngine';
 
-export const FADE_DURATION_MS = 600;
+export const AMBIENT_FADE_DURATION_MS = 600;
 const FADE_STEP_COUNT = 12;
 
 export interface AmbientLoop {
@@ -33,13 +33,13 @@ export function createAmbientLoop(engine: AudioEngine): AmbientLoop {
     const startVolume = currentVolume;
     const startTimeMs = performance.now();
     fadeTimer = setInterval(() => {
-      const progress = clamp((performance.now() - startTimeMs) / FADE_DURATION_MS, 0, 1);
+      const progress = clamp((performance.now() - startTimeMs) / AMBIENT_FADE_DURATION_MS, 0, 1);
       currentVolume = startVolume * (1 - progress) + targetVolume * progress;
       engine.setVolume(fadingVoiceId, currentVolume);
       if (progress < 1) return;
       clearInterval(fadeTimer);
       if (targetVolume === 0) stop();
-    }, FADE_DURATION_MS / FADE_STEP_COUNT);
+    }, AMBIENT_FADE_DURATION_MS / FADE_STEP_COUNT);
   }
 
   return { fadeTo, stop };

@@ -1,18 +1,15 @@
 import fc from 'fast-check';
-import { FakeAudioEngine } from '../../test/FakeAudioEngine';
+import { openSoundPlayer } from '../../test/openSoundPlayer';
 import { NOTES, type Note } from '../music/notes';
 import { SOUND_MANIFEST } from './soundManifest';
-import { createSoundScope } from './soundScope';
 import { createVoiceLimiter, MAX_VOICE_COUNT } from './voiceLimit';
 
 const HOOT_DURATION_MS = SOUND_MANIFEST.owl_C4.durationMs;
 
 function createFixture() {
-  const engine = new FakeAudioEngine();
-  const scope = createSoundScope(engine, [], 1);
-  scope.open();
+  const { engine, soundPlayer } = openSoundPlayer();
   const onChange = jest.fn();
-  const limiter = createVoiceLimiter(scope, onChange);
+  const limiter = createVoiceLimiter(soundPlayer, onChange);
   const playNotes = (...notes: Note[]) => notes.forEach((note) => limiter.play(`owl_${note}`));
   return { engine, limiter, onChange, playNotes };
 }

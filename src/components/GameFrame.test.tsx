@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createInMemoryRepository } from '../../test/createInMemoryRepository';
-import { activate, advanceTime, navigateThrough, renderGame } from '../../test/renderApp';
+import { activateElement, advanceTime, navigateThrough, renderGame } from '../../test/renderApp';
 import { fr } from '../i18n/fr';
 import { DEFAULT_SETTINGS } from '../storage/storedData';
 
@@ -28,7 +28,7 @@ it('fades the forest out', async () => {
 
 it('repeats the instruction on request', async () => {
   const { audioEngine } = await renderGame('harmony');
-  activate(screen.getByRole('button', { name: 'Répéter la consigne' }));
+  activateElement(screen.getByRole('button', { name: 'Répéter la consigne' }));
   expect(audioEngine.getPlayingKeys('narr_')).toEqual(['narr_owl_instruction']);
 });
 
@@ -40,7 +40,7 @@ it('repeats the instruction three times for an idle child', async () => {
 
 it('stops speaking as soon as the game is left', async () => {
   const { audioEngine } = await renderGame('harmony');
-  activate(screen.getByTestId('back-button'));
+  activateElement(screen.getByTestId('back-button'));
   expect(audioEngine.getPlayingKeys('narr_')).toEqual([]);
 });
 

@@ -2,7 +2,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { useSoundPlayer } from '../audio/SoundProvider';
 import type { SoundPlayer } from '../audio/soundScope';
 import { useGuidance, useIsSceneRunning } from '../guidance/GuidanceContext';
-import type { NarrationKey, Narrator } from '../guidance/narrator';
+import type { NarrationKey } from '../guidance/narrator';
+import { speakLine } from '../guidance/speakLine';
 import type { ExerciseQuestion, ExerciseSound } from './exerciseDefinition';
 import {
   getAnswerIndex,
@@ -33,22 +34,6 @@ function playAfterSilence(
   return () => {
     clearTimeout(timer);
     voiceIds.forEach(soundPlayer.stop);
-  };
-}
-
-/** Speaks `line`, and calls `onEnd` once it is over and `minDurationMs` has passed. */
-function speakLine(
-  narrator: Narrator,
-  line: NarrationKey,
-  minDurationMs: number,
-  onEnd: () => void,
-): Cancel {
-  narrator.speak(line);
-  let cancelWait: Cancel | undefined;
-  const timer = setTimeout(() => (cancelWait = narrator.waitForSilence(onEnd)), minDurationMs);
-  return () => {
-    clearTimeout(timer);
-    cancelWait?.();
   };
 }
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { activateMainTargets } from '../../test/gameTargets';
-import { activate, advanceTime, navigateThrough, renderGame } from '../../test/renderApp';
+import { activateElement, advanceTime, navigateThrough, renderGame } from '../../test/renderApp';
 import { GAME_IDS } from './gameIds';
 import { GAMES } from './registry';
 
@@ -14,7 +14,7 @@ describe.each(GAME_IDS)('the %s game', (gameId) => {
     const { audioEngine } = await renderGame(gameId);
     const lineCounts: number[] = [];
     for (let actionIndex = 0; actionIndex < ACTION_COUNT; actionIndex += 1) {
-      if (actionIndex % 2 === 0) activate(screen.getByTestId('repeat-button'));
+      if (actionIndex % 2 === 0) activateElement(screen.getByTestId('repeat-button'));
       else activateMainTargets(gameId);
       lineCounts.push(audioEngine.getPlayingKeys('narr_').length);
       await advanceTime(ACTION_INTERVAL_MS);

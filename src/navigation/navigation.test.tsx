@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { captureAndroidBack } from '../../test/captureAndroidBack';
 import {
-  activate,
+  activateElement,
   advanceTime,
   navigateThrough,
   renderApp,
@@ -14,9 +14,9 @@ beforeEach(() => jest.useFakeTimers());
 
 it('ignores a button of a screen that has just appeared', async () => {
   await renderGame('harmony');
-  activate(screen.getByTestId('back-button'));
+  activateElement(screen.getByTestId('back-button'));
   await advanceTime(300);
-  activate(screen.getByTestId('padlock-button'));
+  activateElement(screen.getByTestId('padlock-button'));
   await advanceTime(1000);
   expect(screen.getByTestId('screen-forest-map')).toBeOnTheScreen();
 });
@@ -72,7 +72,7 @@ describe('an interruption on iOS', () => {
 
   it('stops the race, whose clock would leave its audio behind', async () => {
     const { audioEngine } = await renderGame('rhythm');
-    activate(screen.getByTestId('start-flag'));
+    activateElement(screen.getByTestId('start-flag'));
     setAppState('inactive');
     setAppState('active');
     expect(audioEngine.getPlayingKeys('race_')).toEqual([]);
@@ -103,7 +103,7 @@ describe('a render error', () => {
 
   it('leaves a button that leads to the map', async () => {
     await openFailingGame();
-    activate(screen.getByRole('button', { name: 'Retourner dans la forêt' }));
+    activateElement(screen.getByRole('button', { name: 'Retourner dans la forêt' }));
     expect(screen.getByTestId('screen-forest-map')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createInMemoryRepository } from '../../test/createInMemoryRepository';
-import { activate, advanceTime, renderApp, renderGame, setAppState } from '../../test/renderApp';
+import {
+  activateElement,
+  advanceTime,
+  renderApp,
+  renderGame,
+  setAppState,
+} from '../../test/renderApp';
 import { DEFAULT_SETTINGS } from '../storage/storedData';
 
 function createRepositoryWithDeadline(remainingMs: number) {
@@ -37,7 +43,7 @@ it('lets the race under way finish', async () => {
   const { repository, advanceToDeadline } = createRepositoryWithDeadline(20_000);
   await renderGame('rhythm', repository);
   await advanceToDeadline(-1000);
-  activate(screen.getByTestId('start-flag'));
+  activateElement(screen.getByTestId('start-flag'));
   await advanceToDeadline(10_000);
   expect(screen.getByTestId('screen-rhythm')).toBeOnTheScreen();
   await advanceToDeadline(20_000);

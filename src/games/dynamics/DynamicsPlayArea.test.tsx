@@ -3,7 +3,12 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { createInMemoryRepository } from '../../../test/createInMemoryRepository';
 import { emitTouches } from '../../../test/emitTouches';
 import { FakeAudioEngine } from '../../../test/FakeAudioEngine';
-import { activate, advanceTime, OPENING_LINES_MS, renderGame } from '../../../test/renderApp';
+import {
+  activateElement,
+  advanceTime,
+  OPENING_LINES_MS,
+  renderGame,
+} from '../../../test/renderApp';
 import { DEFAULT_SETTINGS } from '../../storage/storedData';
 
 // `Math.random` draws both the note and the size.
@@ -56,7 +61,7 @@ describe('the dynamics game', () => {
       const settings = { ...DEFAULT_SETTINGS, musicVolume: 0.5 };
       const { audioEngine } = await renderGame('dynamics', createInMemoryRepository({ settings }));
 
-      activate(screen.getAllByRole('button', { name })[0]);
+      activateElement(screen.getAllByRole('button', { name })[0]);
 
       expect(audioEngine.getVoices('bubble_')).toMatchObject([{ key, volume }]);
     },
@@ -82,7 +87,7 @@ describe('the dynamics game', () => {
     const { audioEngine } = await renderGame('dynamics');
     await advanceTime(OPENING_LINES_MS);
 
-    activate(getBubbles()[3]);
+    activateElement(getBubbles()[3]);
     await advanceTime(2000);
 
     expect(audioEngine.getPlayedKeys('narr_word_')).toEqual(['narr_word_piano']);
@@ -94,7 +99,7 @@ describe('the dynamics game', () => {
     await renderGame('dynamics', undefined, audioEngine);
     const initialCount = getBubbles().length;
 
-    activate(getBubbles()[0]);
+    activateElement(getBubbles()[0]);
 
     expect(getBubbles()).toHaveLength(initialCount - 1);
   });

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { emitTouches } from '../../../test/emitTouches';
 import { getTargetBounds } from '../../../test/gameTargets';
-import { activate, advanceTime, OPENING_LINES_MS, renderGame } from '../../../test/renderApp';
+import {
+  activateElement,
+  advanceTime,
+  OPENING_LINES_MS,
+  renderGame,
+} from '../../../test/renderApp';
 import { SOUND_MANIFEST } from '../../audio/soundManifest';
 import { getCentre } from '../../layout/geometry';
 import type { Note } from '../../music/notes';
@@ -93,7 +98,7 @@ describe('the harmony game', () => {
   ])('lets a screen reader play "%s"', async (name, expectedKey) => {
     const { audioEngine } = await renderGame('harmony');
 
-    activate(screen.getByRole('button', { name }));
+    activateElement(screen.getByRole('button', { name }));
 
     expect(audioEngine.getPlayedKeys('owl_')).toEqual([expectedKey]);
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createInMemoryRepository } from '../../../test/createInMemoryRepository';
-import { activate, advanceTime, renderGame } from '../../../test/renderApp';
+import { activateElement, advanceTime, renderGame } from '../../../test/renderApp';
 import { DEFAULT_SETTINGS } from '../../storage/storedData';
 
 /** Longer than the first sequence without narration, and shorter than the idle replay. */
@@ -23,7 +23,7 @@ function renderWithoutNarration() {
 it('counts a note that a screen reader activates', async () => {
   await renderWithoutNarration();
   await advanceTime(FIRST_TURN_MS);
-  activate(screen.getByRole('button', { name: 'Oiseau rouge, do' }));
+  activateElement(screen.getByRole('button', { name: 'Oiseau rouge, do' }));
   expect(screen.getByRole('img', { name: /1 sur 2/ })).toBeTruthy();
 });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { emitTouches } from '../../../test/emitTouches';
 import {
-  activate,
+  activateElement,
   advanceTime,
   navigateThrough,
   OPENING_LINES_MS,
@@ -29,7 +29,7 @@ describe('the pitch game', () => {
 
   it('keeps exactly one chord selected', async () => {
     await renderGame('pitch');
-    activate(screen.getByRole('button', { name: 'Accord de Fa' }));
+    activateElement(screen.getByRole('button', { name: 'Accord de Fa' }));
     expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName('Accord de Fa');
   });
 
@@ -43,7 +43,7 @@ describe('the pitch game', () => {
     await advanceTime(500);
     expect(screen.getByRole('adjustable', FIRST_SPIDER)).toHaveAccessibilityValue({ text: 'fa' });
 
-    activate(screen.getByTestId('spider-web'));
+    activateElement(screen.getByTestId('spider-web'));
     expect(screen.getByRole('adjustable', FIRST_SPIDER)).toHaveAccessibilityValue({
       text: 'do grave',
     });
@@ -52,14 +52,14 @@ describe('the pitch game', () => {
   it('names the high note in the pause after a climb to the top', async () => {
     const { audioEngine } = await renderGame('pitch');
     await advanceTime(OPENING_LINES_MS);
-    activate(screen.getByRole('button', { name: 'Faire monter Mirabelle en haut du fil' }));
+    activateElement(screen.getByRole('button', { name: 'Faire monter Mirabelle en haut du fil' }));
     await advanceTime(3000);
     expect(audioEngine.getPlayedKeys('narr_word_')).toEqual(['narr_word_high']);
   });
 
   it('is silent after it is left during a climb', async () => {
     const { audioEngine } = await renderGame('pitch');
-    activate(screen.getByTestId('spider-thread-0'));
+    activateElement(screen.getByTestId('spider-thread-0'));
     await navigateThrough('back-button', 'forest-map');
     expect(audioEngine.getPlayedKeys('spider_')).toEqual(['spider_D4']);
   });
@@ -68,19 +68,19 @@ describe('the pitch game', () => {
 describe('with a screen reader', () => {
   it('raises a spider by one step and announces its note', async () => {
     await renderGame('pitch');
-    activate(screen.getByRole('adjustable', FIRST_SPIDER), 'increment');
+    activateElement(screen.getByRole('adjustable', FIRST_SPIDER), 'increment');
     expect(screen.getByRole('adjustable', FIRST_SPIDER)).toHaveAccessibilityValue({ text: 'ré' });
   });
 
   it('repeats the lowest note when a spider cannot descend', async () => {
     const { audioEngine } = await renderGame('pitch');
-    activate(screen.getByRole('adjustable', FIRST_SPIDER), 'decrement');
+    activateElement(screen.getByRole('adjustable', FIRST_SPIDER), 'decrement');
     expect(audioEngine.getPlayedKeys('spider_')).toEqual(['spider_C4']);
   });
 
   it('plays the web', async () => {
     const { audioEngine } = await renderGame('pitch');
-    activate(screen.getByRole('button', { name: /^Toile/ }));
+    activateElement(screen.getByRole('button', { name: /^Toile/ }));
     expect(audioEngine.getPlayedKeys('chord_')).toEqual(['chord_C']);
   });
 });

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { activate, advanceTime, OPENING_LINES_MS, renderGame } from '../../../test/renderApp';
+import {
+  activateElement,
+  advanceTime,
+  OPENING_LINES_MS,
+  renderGame,
+} from '../../../test/renderApp';
 import { RACE_DURATION_MS } from '../../music/noteValues';
 import { MIN_STEP_DURATION_MS } from './explanation';
 
@@ -7,7 +12,7 @@ const FINISH_TIME_MS = RACE_DURATION_MS + 100;
 const NAMING_DELAY_MS = 1500;
 
 function startRace(): void {
-  activate(screen.getByRole('button', { name: 'Donner le départ de la course' }));
+  activateElement(screen.getByRole('button', { name: 'Donner le départ de la course' }));
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -33,7 +38,7 @@ describe('the rhythm game', () => {
   it('tells a screen reader that a hare is muted', async () => {
     await renderGame('rhythm');
 
-    activate(screen.getByRole('switch', { name: /petit lièvre/, checked: true }));
+    activateElement(screen.getByRole('switch', { name: /petit lièvre/, checked: true }));
 
     expect(screen.getByRole('switch', { name: /petit lièvre/ })).not.toBeChecked();
   });
@@ -42,7 +47,7 @@ describe('the rhythm game', () => {
     const { audioEngine } = await renderGame('rhythm');
     await advanceTime(OPENING_LINES_MS);
 
-    activate(screen.getByRole('switch', { name: /grand lièvre/ }));
+    activateElement(screen.getByRole('switch', { name: /grand lièvre/ }));
     await advanceTime(NAMING_DELAY_MS);
 
     expect(audioEngine.getPlayedKeys('narr_word_')).toEqual(['narr_word_half']);
@@ -65,7 +70,7 @@ describe('the rhythm game', () => {
     const { audioEngine } = await renderGame('rhythm');
     startRace();
 
-    activate(screen.getByTestId('exercise-button'));
+    activateElement(screen.getByTestId('exercise-button'));
 
     expect(audioEngine.getPlayingKeys('race_1')).toEqual([]);
   });

@@ -1,4 +1,5 @@
 import type { NarrationKey, Narrator } from '../../guidance/narrator';
+import { speakLine } from '../../guidance/speakLine';
 import { NOTE_VALUES, type NoteValue } from '../../music/noteValues';
 
 /** Paces the explanation when narration is off or a line fails. */
@@ -33,8 +34,7 @@ export function playExplanation(
   narrator: Pick<Narrator, 'speak' | 'waitForSilence'>,
   listener: ExplanationListener,
 ): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let cancelWait: (() => void) | undefined;
+  let cancelStep: (() => void) | undefined;
 
   function playStep(stepIndex: number): void {
     if (stepIndex === STEPS.length) {
@@ -43,16 +43,10 @@ export function playExplanation(
       return;
     }
     const { line, ...progress } = STEPS[stepIndex];
-    narrator.speak(line);
+    cancelStep = speakLine(narrator, line, MIN_STEP_DURATION_MS, () => playStep(stepIndex + 1));
     listener.onProgress(progress);
-    timer = setTimeout(() => {
-      cancelWait = narrator.waitForSilence(() => playStep(stepIndex + 1));
-    }, MIN_STEP_DURATION_MS);
   }
 
   playStep(0);
-  return () => {
-    clearTimeout(timer);
-    cancelWait?.();
-  };
+  return () => cancelStep?.();
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { emitTouches } from '../../../test/emitTouches';
 import { FakeAudioEngine } from '../../../test/FakeAudioEngine';
 import { getTargetBounds } from '../../../test/gameTargets';
-import { activate, advanceTime, navigateThrough, renderGame } from '../../../test/renderApp';
+import { activateElement, advanceTime, navigateThrough, renderGame } from '../../../test/renderApp';
 import { NAMING_PAUSE_MS } from '../../guidance/conceptNamer';
 import { IDLE_PROMPT_DELAYS_MS } from '../../guidance/idlePrompts';
 import { getCentre } from '../../layout/geometry';
@@ -61,7 +61,7 @@ describe('turning the crank', () => {
 
   it('takes over from the speed that a screen reader selected', async () => {
     const { audioEngine } = await renderGame('tempo');
-    activate(getCrank());
+    activateElement(getCrank());
     await turnCrank(6, 300);
     await advanceTime(PAUSE_DELAY_MS);
     expect(audioEngine.getPlayingKeys('song_')).toEqual([]);
@@ -73,7 +73,7 @@ describe('with a screen reader', () => {
   it('each increment plays faster, up to the last speed', async () => {
     const { audioEngine } = await renderGame('tempo');
     const rates = Array.from({ length: 4 }, () => {
-      activate(getCrank(), 'increment');
+      activateElement(getCrank(), 'increment');
       return audioEngine.getVoices('song_')[0].rate;
     });
     expect(rates).toEqual([0.6, 1, 1.7, 1.7]);
@@ -82,21 +82,21 @@ describe('with a screen reader', () => {
 
   it('a decrement from the slowest speed pauses the song', async () => {
     const { audioEngine } = await renderGame('tempo');
-    activate(getCrank(), 'increment');
-    activate(getCrank(), 'decrement');
+    activateElement(getCrank(), 'increment');
+    activateElement(getCrank(), 'decrement');
     expect(audioEngine.getVoices('song_')).toMatchObject([{ state: 'paused' }]);
   });
 
   it('an activation plays the song on, with no idle prompt over it', async () => {
     const { audioEngine } = await renderGame('tempo');
-    activate(getCrank());
+    activateElement(getCrank());
     await advanceTime(IDLE_PROMPT_DELAYS_MS[0] + 1000);
     expect(audioEngine.getPlayingKeys()).toEqual(['song_volette']);
   });
 
   it('leaving the game stops the song', async () => {
     const { audioEngine } = await renderGame('tempo');
-    activate(getCrank());
+    activateElement(getCrank());
     await navigateThrough('back-button', 'forest-map');
     expect(audioEngine.getPlayingKeys('song_')).toEqual([]);
   });

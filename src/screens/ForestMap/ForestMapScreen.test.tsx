@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
-  activate,
+  activateElement,
   advanceTime,
   navigateThrough,
   renderApp,
@@ -20,31 +20,31 @@ beforeEach(() => jest.useFakeTimers());
 
 it('lets a screen reader open the farthest stop within the walk’s maximum duration', async () => {
   await renderMap();
-  activate(screen.getByRole('button', { name: /Les oiseaux/ }));
+  activateElement(screen.getByRole('button', { name: /Les oiseaux/ }));
   await advanceTime(MAX_WALK_DURATION_MS);
   expect(screen.getByTestId('screen-memory')).toBeOnTheScreen();
 });
 
 it('opens the stop that was chosen last', async () => {
   await renderMap();
-  activate(screen.getByTestId('map-stop-tempo'));
-  activate(screen.getByTestId('map-stop-pitch'));
+  activateElement(screen.getByTestId('map-stop-tempo'));
+  activateElement(screen.getByTestId('map-stop-pitch'));
   await advanceTime(MAX_WALK_DURATION_MS);
   expect(screen.getByTestId('screen-pitch')).toBeOnTheScreen();
 });
 
 it('does not delay the game when its stop is tapped again', async () => {
   await renderMap();
-  activate(screen.getByTestId('map-stop-harmony'));
+  activateElement(screen.getByTestId('map-stop-harmony'));
   await advanceTime(MAX_WALK_DURATION_MS - 100);
-  activate(screen.getByTestId('map-stop-harmony'));
+  activateElement(screen.getByTestId('map-stop-harmony'));
   await advanceTime(100);
   expect(screen.getByTestId('screen-harmony')).toBeOnTheScreen();
 });
 
 it('stays on the map when the app goes to the background during a walk', async () => {
   await renderMap();
-  activate(screen.getByTestId('map-stop-pitch'));
+  activateElement(screen.getByTestId('map-stop-pitch'));
   setAppState('background');
   setAppState('active');
   await advanceTime(MAX_WALK_DURATION_MS);
