@@ -8,9 +8,9 @@ import { getLaneSprite } from './laneSprites';
 import type { LaneLayout } from './rhythmLayout';
 
 /** Relative to the track's height. */
-const WIDTH_RATIO = 1.4;
+const WIDTH_RATIO = 1.15;
 /** Relative to the rosette's width. Its ribbons hang over the track, down to the footprints. */
-const OVERHANG_RATIO = 0.24;
+const OVERHANG_RATIO = 0.34;
 const FONT_SIZE_RATIO = 0.42;
 const RUN_POSITION_RATIO = 0.4;
 

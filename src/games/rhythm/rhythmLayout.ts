@@ -59,7 +59,7 @@ const PORTRAIT_PROPORTIONS: LaneProportions = {
 const LANDSCAPE_PROPORTIONS: LaneProportions = {
   laneHeights: { half: 0.52, quarter: 0.25, eighth: 0.23 },
   trackHeight: 0.122,
-  largestHareScale: 0.0008,
+  largestHareScale: 0.00076,
   maxHareScale: 0.00048,
   lineSlope: 0.5,
 };
