@@ -126,16 +126,15 @@ export class SoundChannel {
     }
     this.isPlaying = status.playing;
     if (status.error) this.scheduleEndTimeout();
-    else if (status.didJustFinish) this.handleNativeEnd(voice);
     else if (status.playing) this.handleProgress(voice, status.currentTime * 1000);
+    else if (this.isEarlyInRestart(voice)) this.updatePlayback();
+    else if (status.didJustFinish && !voice.isLooping) this.finishVoice();
   }
 
-  private handleNativeEnd(voice: Voice): void {
+  /** The previous voice can end, and stop the player, while the seek of a restart is pending. */
+  private isEarlyInRestart(voice: Voice): boolean {
     const elapsedMs = (performance.now() - voice.startTimeMs) * voice.rate;
-    // The previous voice can end while the seek of a restart is still pending.
-    const isPreviousVoiceEnd = voice.isRestart && elapsedMs < this.durationMs / 2;
-    if (isPreviousVoiceEnd) this.updatePlayback();
-    else if (!voice.isLooping) this.finishVoice();
+    return voice.isRestart && elapsedMs < this.durationMs / 2;
   }
 
   private handleProgress(voice: Voice, positionMs: number): void {

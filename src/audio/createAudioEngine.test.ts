@@ -50,12 +50,15 @@ describe('starting a note', () => {
     expect(player.calls).toEqual(['seekTo(0,0,0)', 'play']);
   });
 
-  it('keeps a restart that coincides with the end of the previous voice', () => {
-    const { engine, player } = playNote();
-    engine.play('owl_C4', { volume: 1 });
-    player.emitStatus({ didJustFinish: true });
-    expect(player.calls).toEqual(['seekTo(0,0,0)', 'play']);
-  });
+  it.each([{ didJustFinish: true }, { playing: false }])(
+    'keeps a restart when the previous voice ends with %o',
+    (status) => {
+      const { engine, player } = playNote();
+      engine.play('owl_C4', { volume: 1 });
+      player.emitStatus(status);
+      expect(player.calls).toEqual(['seekTo(0,0,0)', 'play']);
+    },
+  );
 
   it('sets a pitch-preserving rate before the loop', () => {
     const { engine, player } = loadNote();
