@@ -41,6 +41,13 @@ it('speaks only the latest word', () => {
   expect(engine.getPlayedKeys()).toEqual(['narr_word_slow']);
 });
 
+it('stops a word that a new action contradicts', () => {
+  const { engine, nameThenWait } = createVisit();
+  nameThenWait('narr_word_high', NAMING_PAUSE_MS);
+  nameThenWait('narr_word_low', 0);
+  expect(engine.getPlayingKeys()).toEqual([]);
+});
+
 it('drops a word that comes less than 15 s after another', () => {
   const { engine, nameThenWait } = createVisit();
   nameThenWait('narr_word_fast', NAMING_INTERVAL_MS - 1);

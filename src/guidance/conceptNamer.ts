@@ -17,7 +17,7 @@ export interface ConceptNamer {
 
 /** Create one per visit of a game: it holds the counts that limit repetition. */
 export function createConceptNamer(
-  narrator: Pick<Narrator, 'speak'>,
+  narrator: Pick<Narrator, 'speak' | 'stop' | 'getLine'>,
   activity: ActivityTracker,
 ): ConceptNamer {
   const spokenCounts = new Map<ConceptWord, number>();
@@ -38,6 +38,9 @@ export function createConceptNamer(
   return {
     nameConcept(word) {
       const actionTimeMs = performance.now();
+      const spokenLine = narrator.getLine();
+      // Another word would contradict what the child now hears and sees.
+      if (spokenLine?.startsWith('narr_word_') && spokenLine !== word) narrator.stop();
       cancelWait?.();
       cancelWait = activity.waitForPause(NAMING_PAUSE_MS, () => speakIfAllowed(word, actionTimeMs));
     },
