@@ -46,7 +46,10 @@ const SCENARIOS: Record<GameId, (context: PlayContext, capture: Capture) => Prom
     await playGame(context, 'rhythm');
     await captureAfter(context, 6500, capture);
   },
-  memory: (context, capture) => captureAfter(context, 100, capture),
+  async memory(context, capture) {
+    await expect(context.page.getByTestId('memory-bird-C4')).toBeEnabled();
+    await captureAfter(context, 600, capture);
+  },
 };
 
 for (const { name, pathPrefix, width, height, scale } of DEVICES) {
